@@ -1,0 +1,3 @@
+// Babel settings for Metro and Jest.
+
+module.exports = { presets: ["babel-preset-expo"] };

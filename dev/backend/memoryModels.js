@@ -1,0 +1,30 @@
+// In-memory counterparts of the PostgreSQL models. They start empty and only store rows.
+
+import { createMemoryContentModel } from "./memoryContentModel.js";
+import { createMemoryPhotoModel } from "./memoryPhotoModel.js";
+import { createMemoryGazetteerModel } from "./memoryGazetteerModel.js";
+import { createMemoryStreetImageModel } from "./memoryStreetImageModel.js";
+import { createMemoryAccountModel } from "./memoryAccountModel.js";
+import { createMemoryBookmarkModel } from "./memoryBookmarkModel.js";
+import { createMemoryRedemptionModel } from "./memoryRedemptionModel.js";
+
+export function createMemoryModels() {
+  // Rows by id, for the tables that more than one model reads.
+  const tables = {
+    listings: new Map(),
+    events: new Map(),
+    deals: new Map(),
+    accounts: new Map(),
+    bookmarks: new Map(),
+    redemptions: new Map(),
+  };
+  return {
+    content: createMemoryContentModel(tables),
+    photos: createMemoryPhotoModel(tables),
+    gazetteer: createMemoryGazetteerModel(tables),
+    streetImages: createMemoryStreetImageModel(tables),
+    accounts: createMemoryAccountModel(tables),
+    bookmarks: createMemoryBookmarkModel(tables),
+    redemptions: createMemoryRedemptionModel(tables),
+  };
+}
