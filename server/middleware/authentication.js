@@ -1,11 +1,33 @@
-// Guards for routes that need a session or an editor.
+// Guards for routes that need a session or an editor. Both set `request.account`.
 
 import { HttpError } from "../services/httpError.js";
+import { createSessionService } from "../services/sessionService.js";
 
-export function requireSession() {
-  return () => {
-    throw new HttpError(401, "Sign in to continue.");
+const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+
+function requireRole(dependencies, allowedRoles) {
+  const sessionService = createSessionService(dependencies);
+
+  return async (request, response, next) => {
+    const token = request.get("Authorization")?.match(BEARER_PATTERN)?.[1];
+    const account = token && (await sessionService.findAccountByToken(token));
+    if (!account) {
+      response.set("WWW-Authenticate", "Bearer");
+      throw new HttpError(401, "Sign in to continue.");
+    }
+    if (!allowedRoles.includes(account.role)) {
+      throw new HttpError(403, "Only the guide's editors can do this.");
+    }
+    request.account = account;
+    response.set("Cache-Control", "no-store");
+    next();
   };
 }
 
-export const requireEditor = requireSession;
+export function requireSession(dependencies) {
+  return requireRole(dependencies, ["visitor", "editor"]);
+}
+
+export function requireEditor(dependencies) {
+  return requireRole(dependencies, ["editor"]);
+}
