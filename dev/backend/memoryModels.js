@@ -9,11 +9,14 @@ import { createMemoryBookmarkModel } from "./memoryBookmarkModel.js";
 import { createMemoryRedemptionModel } from "./memoryRedemptionModel.js";
 
 export function createMemoryModels() {
-  // Rows by id, for the tables that more than one model reads.
+  // One Map per table, by primary key.
   const tables = {
     listings: new Map(),
     events: new Map(),
     deals: new Map(),
+    tombstones: new Map(),
+    knownOsmRefs: new Map(),
+    photos: new Map(),
     accounts: new Map(),
     bookmarks: new Map(),
     redemptions: new Map(),

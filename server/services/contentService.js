@@ -1,0 +1,156 @@
+// Creates, edits, deletes, imports and reads listings, events and deals.
+
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+
+import { z } from "zod";
+
+import { createIdSchema, INSTANT_SCHEMA } from "../../utils/fieldSchemas.js";
+import { KIND_RULES, toEntry } from "./contentKinds.js";
+import {
+  checkListingReference,
+  deleteWithDependents,
+  findReferencedListings,
+  findRowsById,
+  parseFields,
+  saveChanges,
+} from "./contentLifecycle.js";
+import { createContentSync } from "./contentSync.js";
+import { HttpError } from "./httpError.js";
+import { mergeImportedListings } from "./listingImport.js";
+import { parseInput } from "./parseInput.js";
+
+const ID_SCHEMA = createIdSchema("The id must be a UUID.");
+const CREATE_SCHEMA = z.object({ id: ID_SCHEMA.nullish() });
+const UPDATE_SCHEMA = z.object({
+  updatedAt: z
+    .string("Send the updatedAt value that the entry was loaded with.")
+    .pipe(INSTANT_SCHEMA),
+});
+
+function createNotFoundError(kind) {
+  return new HttpError(404, `This ${KIND_RULES[kind].noun} no longer exists.`);
+}
+
+async function getExistingRow(writer, kind, id) {
+  const [row] = ID_SCHEMA.safeParse(id).success
+    ? await writer.findRows(kind, "id", [id.toLowerCase()])
+    : [];
+  if (!row) {
+    throw createNotFoundError(kind);
+  }
+  return row;
+}
+
+export function createContentService({ models, settings }) {
+  function createConflictError(kind, row) {
+    return new HttpError(
+      409,
+      `This ${KIND_RULES[kind].noun} has changed since you opened it.`,
+      { current: toEntry(kind, row, settings) },
+    );
+  }
+
+  async function saveEntry(writer, kind, change) {
+    const listings = await findReferencedListings(writer, kind, [
+      change.fields,
+    ]);
+    checkListingReference(kind, change, listings);
+    const [row] = await saveChanges(writer, kind, [change]);
+    return toEntry(kind, row, settings);
+  }
+
+  return {
+    ...createContentSync({ models, settings }),
+
+    /** Returns `{ entry, isCreated }`. Repeating an `input.id` with other content throws 409. */
+    async createEntry(kind, input) {
+      const fields = parseFields(kind, input);
+      const id = parseInput(CREATE_SCHEMA, input).id ?? randomUUID();
+      return models.content.write(async (writer) => {
+        const [row] = await writer.findRows(kind, "id", [id]);
+        if (!row) {
+          const entry = await saveEntry(writer, kind, { id, fields });
+          return { entry, isCreated: true };
+        }
+        if (!isDeepStrictEqual({ ...row, ...fields }, { ...row })) {
+          throw createConflictError(kind, row);
+        }
+        return { entry: toEntry(kind, row, settings), isCreated: false };
+      });
+    },
+
+    /** Replaces the entry and returns it. Throws 409 unless `input.updatedAt` is the stored one. */
+    async updateEntry(kind, id, input) {
+      const fields = parseFields(kind, input);
+      const { updatedAt } = parseInput(UPDATE_SCHEMA, input);
+      return models.content.write(async (writer) => {
+        const previous = await getExistingRow(writer, kind, id);
+        if (previous.updatedAt !== updatedAt) {
+          throw createConflictError(kind, previous);
+        }
+        return saveEntry(writer, kind, { id: previous.id, fields, previous });
+      });
+    },
+
+    deleteEntry: (kind, id) =>
+      models.content.write(async (writer) => {
+        const row = await getExistingRow(writer, kind, id);
+        await deleteWithDependents(writer, kind, row);
+      }),
+
+    /** Sets `status` on each of `ids` that allows it. Returns `{ items, failures: [{ id, message }] }`. */
+    changeStatus: (kind, ids, status) =>
+      models.content.write(async (writer) => {
+        const rowsById = await findRowsById(writer, kind, ids);
+        const rows = [...rowsById.values()];
+        const listings = await findReferencedListings(writer, kind, rows);
+        const { message: notFoundMessage } = createNotFoundError(kind);
+        const failures = [...new Set(ids)]
+          .filter((id) => !rowsById.has(id))
+          .map((id) => ({ id, message: notFoundMessage }));
+        const changes = [];
+        for (const previous of rows.filter((row) => row.status !== status)) {
+          try {
+            const entry = toEntry(kind, previous, settings);
+            const fields = parseFields(kind, { ...entry, status });
+            const change = { id: previous.id, fields, previous };
+            checkListingReference(kind, change, listings);
+            changes.push(change);
+          } catch (error) {
+            if (!(error instanceof HttpError)) {
+              throw error;
+            }
+            failures.push({ id: previous.id, message: error.message });
+          }
+        }
+        const items = [
+          ...(await saveChanges(writer, kind, changes)),
+          ...rows.filter((row) => row.status === status),
+        ].map((row) => toEntry(kind, row, settings));
+        return { items, failures };
+      }),
+
+    /** Imports all of `inputs` or none. `onTransaction(client)` runs in the same transaction. */
+    async importListings(inputs, { shouldPublish, onTransaction } = {}) {
+      const status = shouldPublish ? "published" : "draft";
+      const importedFields = inputs.map((input) =>
+        parseFields("listings", { ...input, status }),
+      );
+      if (importedFields.some(({ osmRef }) => !osmRef)) {
+        throw new TypeError("Every item of inputs must have an osmRef.");
+      }
+      return models.content.write(async (writer) => {
+        const counts = await mergeImportedListings(writer, importedFields);
+        await onTransaction?.(writer.client);
+        return counts;
+      });
+    },
+
+    /** Returns the entries in every status, last edited first. */
+    async listAllEntries(kind) {
+      const rows = await models.content.listRows(kind);
+      return rows.map((row) => toEntry(kind, row, settings));
+    },
+  };
+}
