@@ -70,7 +70,7 @@ export const DINING_LISTINGS = [
   {
     serialNumber: 55,
     name: "Fogline Cellars",
-    subcategory: "wine bar",
+    subcategory: "wine tasting",
     description:
       "Pinot noir and chardonnay from the Santa Rita Hills, poured by the flight in an old boat shed.",
     coordinates: [34.4146, -119.6906],

@@ -1,10 +1,11 @@
 // Invented businesses around one downtown junction. The sample panoramas show their signs.
 
+import { getGridPoint } from "../../../server/data/downtownGrid.js";
 import { getDestinationPoint } from "../../../utils/geo.js";
 import { buildBusiness, buildHours, CLOSED } from "./builders.js";
 
 // State Street at De la Guerra Street.
-export const SAMPLE_JUNCTION = { lat: 34.41939, lng: -119.69912 };
+export const SAMPLE_JUNCTION = getGridPoint(8, 0);
 
 const NORTHWEST_BEARING_DEGREES = 312;
 const NORTHEAST_BEARING_DEGREES = 42;

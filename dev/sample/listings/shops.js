@@ -45,7 +45,7 @@ export const SHOP_LISTINGS = [
   {
     serialNumber: 73,
     name: "Poppy & Lupine",
-    subcategory: "florist",
+    subcategory: "flowers and plants",
     description:
       "Loose, seasonal bunches from farms in Carpinteria, and native seeds to take home.",
     coordinates: [34.4257, -119.7079],
@@ -84,7 +84,7 @@ export const SHOP_LISTINGS = [
   {
     serialNumber: 76,
     name: "Olivar Pantry",
-    subcategory: "food shop",
+    subcategory: "specialty food",
     description:
       "Olive oil on tap, sage honey and pistachios from the Santa Ynez Valley. Everything can be tasted.",
     coordinates: [34.4219, -119.7023],
@@ -121,7 +121,7 @@ export const SHOP_LISTINGS = [
   {
     serialNumber: 79,
     name: "Sandcastle Toys",
-    subcategory: "toys",
+    subcategory: "toys and games",
     description: "Kites, buckets and wooden puzzles, a block from the sand.",
     coordinates: [34.4124, -119.6905],
     address: "35 State St",
