@@ -1,5 +1,6 @@
 // Builds the Express app from the dependencies that an entry point hands in.
 
+import compression from "compression";
 import cors from "cors";
 import express from "express";
 import helmet from "helmet";
@@ -9,7 +10,10 @@ import {
   createErrorHandler,
   rejectUnknownRoute,
 } from "./middleware/errorHandler.js";
+import { logRequests } from "./middleware/requestLog.js";
 import { createContentRouter } from "./routes/contentRoutes.js";
+import { createHealthRouter } from "./routes/healthRoutes.js";
+import { createPhotoRouter } from "./routes/photoRoutes.js";
 import { createLookupRouter } from "./routes/lookupRoutes.js";
 import { createRoutingRouter } from "./routes/routingRoutes.js";
 import { createStreetImageRouter } from "./routes/streetImageRoutes.js";
@@ -22,11 +26,16 @@ export function createApp(dependencies) {
   const { settings, logger } = dependencies;
   const app = express();
   app.set("trust proxy", settings.trustProxy);
+  app.use(logRequests(logger));
   app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
   app.use(
     "/media",
     cors(),
-    express.static(settings.mediaDirectory, { immutable: true, maxAge: "1y" }),
+    express.static(settings.mediaDirectory, {
+      immutable: true,
+      maxAge: "1y",
+      redirect: false,
+    }),
   );
   // RFC 9700 forbids CORS on the authorization endpoint.
   app.use(
@@ -40,15 +49,18 @@ export function createApp(dependencies) {
       }),
     ),
   );
+  app.use(compression());
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
   app.use(createContentRouter(dependencies));
+  app.use(createPhotoRouter(dependencies));
   app.use(createLookupRouter(dependencies));
-  app.use(createRoutingRouter(dependencies));
+  app.use(createRoutingRouter());
   app.use(createStreetImageRouter(dependencies));
   app.use(createAccountRouter(dependencies));
   app.use(createRedemptionRouter(dependencies));
   app.use(createWeatherRouter(dependencies));
+  app.use(createHealthRouter(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));

@@ -5,6 +5,7 @@ import { z } from "zod";
 import { WEEKDAY_KEYS } from "../constants/content.js";
 import { MAX_PHOTOS_PER_ENTRY } from "../constants/limits.js";
 import { allowBlank, createTextSchema } from "./fieldSchemas.js";
+import { parseOsmRef } from "./osmRef.js";
 import { getPhotoPath } from "./photoUrls.js";
 import { parseTimeOfDay, parseWebsite } from "./typedValues.js";
 
@@ -12,6 +13,7 @@ const MAX_SPANS_PER_DAY = 6;
 const MAX_AMENITIES = 40;
 const TIME_MESSAGE = "Enter each time like 9am or 17:30.";
 const HOURS_MESSAGE = "Give the hours as opening and closing times by weekday.";
+const OSM_REF_MESSAGE = "Enter an OpenStreetMap reference like node/123.";
 const PHOTO_MESSAGE = "Add photos by uploading them.";
 
 function removeBlanksAndDuplicates(values) {
@@ -79,6 +81,6 @@ export const PHOTOS_SCHEMA = z
   .transform(removeBlanksAndDuplicates);
 
 export const OSM_REF_SCHEMA = z
-  .string("Enter an OpenStreetMap reference like node/123.")
-  .trim()
-  .regex(/^(node|way|relation)\/[1-9]\d{0,18}$/);
+  .string(OSM_REF_MESSAGE)
+  .transform(parseOsmRef)
+  .pipe(z.string(OSM_REF_MESSAGE));

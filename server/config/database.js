@@ -18,7 +18,10 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 
 export function migrateDatabase(databaseUrl) {
   return runner({
-    databaseUrl,
+    databaseUrl: {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    },
     dir: MIGRATIONS_DIRECTORY,
     direction: "up",
     migrationsTable: "migrations",
@@ -27,10 +30,12 @@ export function migrateDatabase(databaseUrl) {
   });
 }
 
-export function createPool(databaseUrl, logger) {
+/** Without `queryTimeoutMs`, a statement may run for as long as it needs, as an import's may. */
+export function createPool(databaseUrl, logger, { queryTimeoutMs } = {}) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
   });
   pool.on("error", (error) =>
     logger.warn({ code: error.code }, "Idle database connection closed"),

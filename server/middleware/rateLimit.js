@@ -3,6 +3,7 @@
 import { rateLimit } from "express-rate-limit";
 
 import { MINUTE_MS } from "../../constants/time.js";
+import { HttpError } from "../services/httpError.js";
 
 export function limitRequestsPerMinute(limit) {
   return rateLimit({
@@ -11,8 +12,12 @@ export function limitRequestsPerMinute(limit) {
     legacyHeaders: false,
     standardHeaders: true,
     validate: { xForwardedForHeader: false },
-    message: {
-      message: `Too many requests: the limit is ${limit} a minute. Try again shortly.`,
-    },
+    handler: (_request, _response, next) =>
+      next(
+        new HttpError(
+          429,
+          `Too many requests: the limit is ${limit} a minute. Try again shortly.`,
+        ),
+      ),
   });
 }

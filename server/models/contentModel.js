@@ -11,8 +11,10 @@ import {
 } from "./contentSql.js";
 import { CONTENT_TABLES } from "./contentTables.js";
 import { createContentWriter } from "./contentWriter.js";
+import { DatabaseBusyError } from "./databaseErrors.js";
 import { runTransaction } from "./transaction.js";
 
+const WRITE_QUEUE_TIMEOUT_MS = 10_000;
 const BEGIN_SNAPSHOT_SQL = "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY";
 // The timeout frees the clock if the process that holds it freezes or loses its network.
 const BEGIN_WRITE_SQL =
@@ -41,6 +43,13 @@ const CLOCK_QUERY = {
 async function readClock(queryable) {
   const { rows } = await queryable.query(CLOCK_QUERY);
   return rows[0];
+}
+
+async function advanceClock(client) {
+  const { rows } = await client.query(
+    `${ADVANCE_CLOCK_SQL} RETURNING ${formatInstant("stamp")} AS stamp`,
+  );
+  return rows[0].stamp;
 }
 
 async function selectSyncRows(client, kind, condition, values) {
@@ -122,18 +131,21 @@ export function createContentModel(pool) {
     findRows: (kind, field, values) => findRows(pool, kind, field, values),
 
     /** Advances the clock and runs `callback(writer)` in the transaction that holds its lock. */
-    write: (callback) =>
-      limitWrites(() =>
-        runTransaction(
+    write(callback) {
+      const queuedAtMs = performance.now();
+      return limitWrites(() => {
+        if (performance.now() - queuedAtMs > WRITE_QUEUE_TIMEOUT_MS) {
+          throw new DatabaseBusyError(
+            `The write was queued for over ${WRITE_QUEUE_TIMEOUT_MS} ms.`,
+          );
+        }
+        return runTransaction(
           pool,
-          async (client) => {
-            const { rows } = await client.query(
-              `${ADVANCE_CLOCK_SQL} RETURNING ${formatInstant("stamp")} AS stamp`,
-            );
-            return callback(createContentWriter(client, rows[0].stamp));
-          },
+          async (client) =>
+            callback(createContentWriter(client, await advanceClock(client))),
           BEGIN_WRITE_SQL,
-        ),
-      ),
+        );
+      });
+    },
   };
 }

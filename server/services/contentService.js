@@ -32,9 +32,10 @@ function createNotFoundError(kind) {
   return new HttpError(404, `This ${KIND_RULES[kind].noun} no longer exists.`);
 }
 
-async function getExistingRow(writer, kind, id) {
+/** `reader` is the content model or one of its writers. */
+async function getExistingRow(reader, kind, id) {
   const [row] = ID_SCHEMA.safeParse(id).success
-    ? await writer.findRows(kind, "id", [id.toLowerCase()])
+    ? await reader.findRows(kind, "id", [id.toLowerCase()])
     : [];
   if (!row) {
     throw createNotFoundError(kind);
@@ -145,6 +146,11 @@ export function createContentService({ models, settings }) {
         await onTransaction?.(writer.client);
         return counts;
       });
+    },
+
+    async getEntry(kind, id) {
+      const row = await getExistingRow(models.content, kind, id);
+      return toEntry(kind, row, settings);
     },
 
     /** Returns the entries in every status, last edited first. */

@@ -1,0 +1,88 @@
+// Request handlers for one kind of content.
+
+import { z } from "zod";
+
+import { MAX_STATUS_CHANGE_IDS } from "../../constants/limits.js";
+import { STATUS_SCHEMA } from "../../utils/contentSchemas.js";
+import {
+  allowBlank,
+  createIdSchema,
+  INSTANT_SCHEMA,
+} from "../../utils/fieldSchemas.js";
+import { formatCount } from "../../utils/text.js";
+import { createListCache } from "../services/listCache.js";
+import { parseInput } from "../services/parseInput.js";
+
+const LIST_QUERY_SCHEMA = z.object({
+  updatedSince: allowBlank(INSTANT_SCHEMA),
+});
+
+const STATUS_CHANGE_SCHEMA = z.object({
+  ids: z
+    .array(createIdSchema("Each id must be a UUID."), "Give the ids as a list.")
+    .max(
+      MAX_STATUS_CHANGE_IDS,
+      `Change up to ${formatCount(MAX_STATUS_CHANGE_IDS, "entry", "entries")} at a time.`,
+    ),
+  status: STATUS_SCHEMA,
+});
+
+function sendSnapshot(request, response, { body, gzipBody, etag }) {
+  response.set("ETag", etag).vary("Accept-Encoding");
+  // `request.fresh` is false under `Cache-Control: no-cache`, which fetch adds to conditional requests.
+  // A proxy may drop the weak prefix, so only the quoted part is compared.
+  if (request.get("If-None-Match")?.includes(etag.slice("W/".length))) {
+    response.status(304).end();
+  } else if (request.acceptsEncodings("gzip")) {
+    response.type("json").set("Content-Encoding", "gzip").send(gzipBody);
+  } else {
+    response.type("json").send(body);
+  }
+}
+
+export function createContentController(contentService, kind) {
+  const getSnapshot = createListCache(contentService, kind);
+
+  return {
+    async listVisibleEntries(request, response) {
+      const { updatedSince } = parseInput(LIST_QUERY_SCHEMA, request.query);
+      response.set("Cache-Control", "no-cache");
+      if (updatedSince) {
+        response.json(await contentService.readChanges(kind, updatedSince));
+      } else {
+        sendSnapshot(request, response, await getSnapshot());
+      }
+    },
+
+    async listAllEntries(_request, response) {
+      const items = await contentService.listAllEntries(kind);
+      response.set("Cache-Control", "private, no-cache").json({ items });
+    },
+
+    async getEntry(request, response) {
+      response.json(await contentService.getEntry(kind, request.params.id));
+    },
+
+    async createEntry(request, response) {
+      const { entry, isCreated } = await contentService.createEntry(
+        kind,
+        request.body,
+      );
+      response.status(isCreated ? 201 : 200).json(entry);
+    },
+
+    async updateEntry({ params, body }, response) {
+      response.json(await contentService.updateEntry(kind, params.id, body));
+    },
+
+    async deleteEntry(request, response) {
+      await contentService.deleteEntry(kind, request.params.id);
+      response.status(204).end();
+    },
+
+    async changeStatus(request, response) {
+      const { ids, status } = parseInput(STATUS_CHANGE_SCHEMA, request.body);
+      response.json(await contentService.changeStatus(kind, ids, status));
+    },
+  };
+}
