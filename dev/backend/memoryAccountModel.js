@@ -51,7 +51,7 @@ export function createMemoryAccountModel({ accounts, bookmarks }) {
     async deleteAccount({ id, email }) {
       accounts.delete(id);
       deleteMatchingRows(sessions, (row) => row.accountId === id);
-      deleteMatchingRows(bookmarks, (row) => row.userId === id);
+      bookmarks.delete(id);
       deleteMatchingRows(signInCodes, (row) => row.email === email);
       deleteMatchingRows(authorizationCodes, (row) => row.email === email);
     },

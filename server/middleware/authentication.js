@@ -1,7 +1,10 @@
 // Guards for routes that need a session or an editor. Both set `request.account`.
 
 import { HttpError } from "../services/httpError.js";
-import { createSessionService } from "../services/sessionService.js";
+import {
+  createSessionService,
+  createSignedOutError,
+} from "../services/sessionService.js";
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
@@ -13,7 +16,7 @@ function requireRole(dependencies, allowedRoles) {
     const account = token && (await sessionService.findAccountByToken(token));
     if (!account) {
       response.set("WWW-Authenticate", "Bearer");
-      throw new HttpError(401, "Sign in to continue.");
+      throw createSignedOutError();
     }
     if (!allowedRoles.includes(account.role)) {
       throw new HttpError(403, "Only the guide's editors can do this.");

@@ -9,9 +9,14 @@ import {
   SESSION_LIFETIME_DAYS,
 } from "../../constants/account.js";
 import { DAY_MS, SECOND_MS } from "../../constants/time.js";
+import { HttpError } from "./httpError.js";
 
 const SESSION_LIFETIME_MS = SESSION_LIFETIME_DAYS * DAY_MS;
 const TOKEN_ALGORITHM = "HS256";
+
+export function createSignedOutError() {
+  return new HttpError(401, "Sign in to continue.");
+}
 
 export function createSessionService({ models, settings }) {
   // Given a string, jsonwebtoken first tries to parse it as a PEM key on every call.
