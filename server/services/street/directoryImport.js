@@ -1,0 +1,88 @@
+// Imports every photo in a directory tree and reports what happened to each file.
+
+import { readdir, stat } from "node:fs/promises";
+import path from "node:path";
+
+import { CITY_NAME } from "../../../constants/city.js";
+import { isInsideCity } from "../../../utils/geo.js";
+import { HttpError } from "../httpError.js";
+import { ingestStreetPhoto } from "./photoPipeline.js";
+
+// What macOS and Windows add to directories, memory cards and archives.
+const SYSTEM_NAME_PATTERN =
+  /^(\..*|__MACOSX|Icon\r|(eh)?thumbs\.db|desktop\.ini|\$RECYCLE\.BIN|System Volume Information|.*Zone\.Identifier)$/i;
+const { compare: compareNames } = new Intl.Collator("en", { numeric: true });
+
+/** Returns the paths of the files under `directory`, in name order, without system files. */
+export async function listPhotoPaths(directory) {
+  const entries = (await readdir(directory, { withFileTypes: true }))
+    .filter(({ name }) => !SYSTEM_NAME_PATTERN.test(name))
+    .sort((first, second) => compareNames(first.name, second.name));
+  const filePaths = [];
+  for (const entry of entries) {
+    const entryPath = path.join(directory, entry.name);
+    filePaths.push(
+      entry.isDirectory() ? await listPhotoPaths(entryPath) : entryPath,
+    );
+  }
+  return filePaths.flat();
+}
+
+function listWarnings(row) {
+  const { width, height } = row.geometry;
+  return [
+    !isInsideCity(row) &&
+      `Its position, ${row.lat.toFixed(5)}, ${row.lng.toFixed(5)}, is outside ${CITY_NAME}.`,
+    row.heading === null &&
+      "It has no heading, so it shows no markers until an editor turns it.",
+    row.kind === "flat" &&
+      width === 2 * height &&
+      "It has the shape of a 360° photo but no GPano projection, so it is shown flat.",
+  ].filter(Boolean);
+}
+
+/**
+ * Returns `{ outcome, row?, reason?, warnings? }`. The outcome is one of `ingestStreetPhoto`, "published"
+ * for an unedited draft of an earlier import, or "refused". A database or disk failure throws.
+ */
+export async function importPhotoFile(
+  dependencies,
+  filePath,
+  { credit, shouldPublish },
+) {
+  try {
+    if (!(await stat(filePath)).isFile()) {
+      return { outcome: "refused", reason: "This is not a regular file." };
+    }
+    const { outcome, row } = await ingestStreetPhoto(dependencies, filePath, {
+      credit,
+      status: shouldPublish ? "published" : "draft",
+      isUneditedImport: true,
+    });
+    if (outcome === "created") {
+      return { outcome, row, warnings: listWarnings(row) };
+    }
+    const publishedRow =
+      row &&
+      shouldPublish &&
+      (await dependencies.models.streetImages.publishUneditedDraft(row.id));
+    return publishedRow
+      ? { outcome: "published", row: publishedRow }
+      : { outcome, row };
+  } catch (error) {
+    if (error instanceof HttpError) {
+      const reason =
+        error.status === 415
+          ? "This is not a picture in JPEG, PNG, WebP or HEIC format."
+          : error.message;
+      return { outcome: "refused", reason };
+    }
+    if (error.path === filePath) {
+      return {
+        outcome: "refused",
+        reason: `This file can't be read (${error.code}).`,
+      };
+    }
+    throw error;
+  }
+}
