@@ -17,3 +17,7 @@ export const SAMPLE_LISTINGS = [
   ...DINING_LISTINGS,
   ...SHOP_LISTINGS,
 ];
+
+export function getSampleListing(name) {
+  return SAMPLE_LISTINGS.find((listing) => listing.name === name);
+}
