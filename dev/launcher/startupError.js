@@ -1,0 +1,5 @@
+// A failure that the developer can correct. The launcher prints its message without a stack trace.
+
+export class StartupError extends Error {
+  name = "StartupError";
+}
