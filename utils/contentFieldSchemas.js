@@ -9,7 +9,7 @@ import { parseOsmRef } from "./osmRef.js";
 import { getPhotoPath } from "./photoUrls.js";
 import { parseTimeOfDay, parseWebsite } from "./typedValues.js";
 
-const MAX_SPANS_PER_DAY = 6;
+export const MAX_SPANS_PER_DAY = 6;
 const MAX_AMENITIES = 40;
 const TIME_MESSAGE = "Enter each time like 9am or 17:30.";
 const HOURS_MESSAGE = "Give the hours as opening and closing times by weekday.";
