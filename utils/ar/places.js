@@ -1,0 +1,83 @@
+// Locates listings around a position, and partitions them by the direction of view.
+
+import {
+  getBearingDegrees,
+  getDistanceMeters,
+  getTurnDegrees,
+  METERS_PER_DEGREE_LATITUDE,
+  RADIANS_PER_DEGREE,
+} from "../geo.js";
+
+const MIN_HERE_RADIUS_METERS = 5;
+// An approximate fix can be wrong by kilometers, and "Right here" would then be false.
+const MAX_HERE_RADIUS_METERS = 100;
+
+/**
+ * Returns `{ listing, distanceMeters, bearing, isHere, isTarget }` for `listings` within
+ * `rangeMeters` of `position`, and for `targetId` at any distance.
+ * `isHere` marks a place inside the position's error, whose bearing is meaningless.
+ */
+export function locatePlaces({ listings, position, rangeMeters, targetId }) {
+  const hereRadiusMeters = Math.min(
+    Math.max(position.accuracyMeters ?? 0, MIN_HERE_RADIUS_METERS),
+    MAX_HERE_RADIUS_METERS,
+  );
+  const metersPerDegreeLongitude =
+    METERS_PER_DEGREE_LATITUDE * Math.cos(position.lat * RADIANS_PER_DEGREE);
+  const places = [];
+  function addPlace(listing, distanceMeters, bearing, isTarget) {
+    const isHere = distanceMeters < hereRadiusMeters;
+    places.push({ listing, distanceMeters, bearing, isHere, isTarget });
+  }
+
+  for (const listing of listings) {
+    if (listing.id === targetId) {
+      const distanceMeters = getDistanceMeters(position, listing);
+      addPlace(
+        listing,
+        distanceMeters,
+        getBearingDegrees(position, listing),
+        true,
+      );
+      continue;
+    }
+    // Within 1 km, plane geometry matches the haversine to 3 cm and 0.01° in a third of the time.
+    const east = (listing.lng - position.lng) * metersPerDegreeLongitude;
+    const north = (listing.lat - position.lat) * METERS_PER_DEGREE_LATITUDE;
+    const distanceMeters = Math.sqrt(east * east + north * north);
+    if (distanceMeters <= rangeMeters) {
+      const bearing = Math.atan2(east, north) / RADIANS_PER_DEGREE;
+      addPlace(
+        listing,
+        distanceMeters,
+        bearing < 0 ? bearing + 360 : bearing,
+        false,
+      );
+    }
+  }
+  return places;
+}
+
+export function sortByDistance(places) {
+  return [...places].sort(
+    (first, second) => first.distanceMeters - second.distanceMeters,
+  );
+}
+
+/** Puts each of `places` into exactly one of `{ here, ahead, left, right }`. */
+export function partitionPlaces(places, { heading, halfViewDegrees }) {
+  const partition = { here: [], ahead: [], left: [], right: [] };
+  for (const place of places) {
+    const turnDegrees = getTurnDegrees(heading, place.bearing);
+    if (place.isHere) {
+      partition.here.push(place);
+    } else if (turnDegrees < -halfViewDegrees) {
+      partition.left.push(place);
+    } else if (turnDegrees > halfViewDegrees) {
+      partition.right.push(place);
+    } else {
+      partition.ahead.push(place);
+    }
+  }
+  return partition;
+}
