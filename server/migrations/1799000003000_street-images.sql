@@ -1,9 +1,10 @@
 -- Up Migration
 
 -- Mercator is conformal, so nearby points sort by planar distance as they do by true distance.
+-- The added full turn keeps radians() from raising an underflow error on a subnormal input.
 CREATE FUNCTION project_mercator(lat float8, lng float8) RETURNS point
   LANGUAGE sql IMMUTABLE PARALLEL SAFE
-  AS 'SELECT point(radians(lng), asinh(tan(radians(lat))))';
+  AS 'SELECT point(radians(lng + 360), asinh(tan(radians(lat + 360))))';
 
 CREATE TABLE street_images (
   id uuid PRIMARY KEY,

@@ -14,6 +14,11 @@ function readNumber(tag) {
   return Number.isFinite(number) ? number : null;
 }
 
+function readPixelCount(tag) {
+  const pixelCount = Number.parseInt(tag?.value, 10);
+  return Number.isSafeInteger(pixelCount) ? pixelCount : null;
+}
+
 function readPosition({ Latitude: lat, Longitude: lng }) {
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }
@@ -52,10 +57,10 @@ function readPanorama(xmp) {
     return null;
   }
   return {
-    fullWidth: readNumber(xmp.FullPanoWidthPixels),
-    croppedWidth: readNumber(xmp.CroppedAreaImageWidthPixels),
-    croppedLeft: readNumber(xmp.CroppedAreaLeftPixels),
-    croppedTop: readNumber(xmp.CroppedAreaTopPixels),
+    fullWidth: readPixelCount(xmp.FullPanoWidthPixels),
+    croppedWidth: readPixelCount(xmp.CroppedAreaImageWidthPixels),
+    croppedLeft: readPixelCount(xmp.CroppedAreaLeftPixels),
+    croppedTop: readPixelCount(xmp.CroppedAreaTopPixels),
     pitchDegrees: readNumber(xmp.PosePitchDegrees),
     rollDegrees: readNumber(xmp.PoseRollDegrees),
   };
