@@ -9,6 +9,8 @@ import { readServerSettings, SettingsError } from "./config/settings.js";
 import { startHttpServer } from "./httpServer.js";
 import { isDatabaseUnavailable } from "./models/databaseErrors.js";
 import { createModels } from "./models/index.js";
+import { createForecastFeed } from "./services/forecastFeed.js";
+import { createOverpassClient } from "./services/overpassClient.js";
 import { createSmtpMailer } from "./services/smtpMailer.js";
 
 const QUERY_TIMEOUT_MS = 8000;
@@ -25,6 +27,8 @@ async function runServer() {
     logger,
     models: createModels(pool),
     mailer: createSmtpMailer(settings),
+    forecastFeed: createForecastFeed(settings),
+    openMapData: createOverpassClient(settings),
   });
   const stopSignal = Promise.race([
     once(process, "SIGINT"),

@@ -31,10 +31,14 @@ export function migrateDatabase(databaseUrl) {
 }
 
 /** Without `queryTimeoutMs`, a statement may run for as long as it needs, as an import's may. */
-export function createPool(databaseUrl, logger, { queryTimeoutMs } = {}) {
+export function createPool(
+  databaseUrl,
+  logger,
+  { queryTimeoutMs, connectTimeoutMs = CONNECT_TIMEOUT_MS } = {},
+) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    connectionTimeoutMillis: connectTimeoutMs,
     query_timeout: queryTimeoutMs,
   });
   pool.on("error", (error) =>

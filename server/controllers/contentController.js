@@ -2,29 +2,13 @@
 
 import { z } from "zod";
 
-import { MAX_STATUS_CHANGE_IDS } from "../../constants/limits.js";
-import { STATUS_SCHEMA } from "../../utils/contentSchemas.js";
-import {
-  allowBlank,
-  createIdSchema,
-  INSTANT_SCHEMA,
-} from "../../utils/fieldSchemas.js";
-import { formatCount } from "../../utils/text.js";
+import { allowBlank, INSTANT_SCHEMA } from "../../utils/fieldSchemas.js";
+import { STATUS_CHANGE_SCHEMA } from "../services/editorRequestSchemas.js";
 import { createListCache } from "../services/listCache.js";
 import { parseInput } from "../services/parseInput.js";
 
 const LIST_QUERY_SCHEMA = z.object({
   updatedSince: allowBlank(INSTANT_SCHEMA),
-});
-
-const STATUS_CHANGE_SCHEMA = z.object({
-  ids: z
-    .array(createIdSchema("Each id must be a UUID."), "Give the ids as a list.")
-    .max(
-      MAX_STATUS_CHANGE_IDS,
-      `Change up to ${formatCount(MAX_STATUS_CHANGE_IDS, "entry", "entries")} at a time.`,
-    ),
-  status: STATUS_SCHEMA,
 });
 
 function sendSnapshot(request, response, { body, gzipBody, etag }) {

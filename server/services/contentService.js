@@ -5,7 +5,6 @@ import { isDeepStrictEqual } from "node:util";
 
 import { z } from "zod";
 
-import { createIdSchema, INSTANT_SCHEMA } from "../../utils/fieldSchemas.js";
 import { KIND_RULES, toEntry } from "./contentKinds.js";
 import {
   checkListingReference,
@@ -16,17 +15,12 @@ import {
   saveChanges,
 } from "./contentLifecycle.js";
 import { createContentSync } from "./contentSync.js";
+import { ID_SCHEMA, UPDATE_SCHEMA } from "./editorRequestSchemas.js";
 import { HttpError } from "./httpError.js";
 import { mergeImportedListings } from "./listingImport.js";
 import { parseInput } from "./parseInput.js";
 
-const ID_SCHEMA = createIdSchema("The id must be a UUID.");
 const CREATE_SCHEMA = z.object({ id: ID_SCHEMA.nullish() });
-const UPDATE_SCHEMA = z.object({
-  updatedAt: z
-    .string("Send the updatedAt value that the entry was loaded with.")
-    .pipe(INSTANT_SCHEMA),
-});
 
 function createNotFoundError(kind) {
   return new HttpError(404, `This ${KIND_RULES[kind].noun} no longer exists.`);
@@ -50,6 +44,18 @@ export function createContentService({ models, settings }) {
       `This ${KIND_RULES[kind].noun} has changed since you opened it.`,
       { current: toEntry(kind, row, settings) },
     );
+  }
+
+  async function toEditorEntries(kind, rows) {
+    const entries = rows.map((row) => toEntry(kind, row, settings));
+    if (kind !== "deals") {
+      return entries;
+    }
+    const countByDeal = await models.redemptions.countByDeal();
+    return entries.map((deal) => ({
+      ...deal,
+      redemptionCount: countByDeal.get(deal.id) ?? 0,
+    }));
   }
 
   async function saveEntry(writer, kind, change) {
@@ -150,13 +156,13 @@ export function createContentService({ models, settings }) {
 
     async getEntry(kind, id) {
       const row = await getExistingRow(models.content, kind, id);
-      return toEntry(kind, row, settings);
+      const [entry] = await toEditorEntries(kind, [row]);
+      return entry;
     },
 
     /** Returns the entries in every status, last edited first. */
     async listAllEntries(kind) {
-      const rows = await models.content.listRows(kind);
-      return rows.map((row) => toEntry(kind, row, settings));
+      return toEditorEntries(kind, await models.content.listRows(kind));
     },
   };
 }

@@ -18,9 +18,8 @@ const ENCODERS = {
   JPEG: () => createTestImage().jpeg().toBuffer(),
   PNG: () => createTestImage().png().toBuffer(),
   WebP: () => createTestImage().webp().toBuffer(),
-  // The same image, encoded with libheif's heif-enc, because prebuilt sharp cannot write HEIC.
-  HEIC: () =>
-    readFile(new URL("fixtures/red-blue-128x64.heic", import.meta.url)),
+  // The same image in a 2 × 2 grid of tiles, the layout that phones use. Prebuilt sharp cannot write HEIC.
+  HEIC: () => readFile(new URL("fixtures/four-tiles.heic", import.meta.url)),
 };
 
 function createGrayJpeg(width, height) {
