@@ -22,13 +22,16 @@ export const EDITOR_EMAIL = "editor@paseo.example";
 /** Returns the app's dependencies plus `{ app, pool, close }`. `overrides` replace dependencies. */
 export async function createTestBackend({
   storageType = "postgres",
+  isMigrated = true,
   settings = {},
   ...overrides
 } = {}) {
   const logger = pino({ level: "error" });
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), "paseo-media-"));
   const database =
-    storageType === "postgres" ? await createTestDatabase() : null;
+    storageType === "postgres"
+      ? await createTestDatabase({ isMigrated })
+      : null;
   const pool = database && createPool(database.url, logger);
 
   const dependencies = {
