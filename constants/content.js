@@ -5,3 +5,12 @@ export const CONTENT_KINDS = ["listings", "events", "deals"];
 export const CONTENT_STATUSES = ["draft", "published", "archived"];
 export const PRICE_LEVELS = [1, 2, 3, 4];
 export const WEEKDAY_KEYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"];
+export const WEEKDAY_NAMES = [
+  "Monday",
+  "Tuesday",
+  "Wednesday",
+  "Thursday",
+  "Friday",
+  "Saturday",
+  "Sunday",
+];

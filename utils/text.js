@@ -20,3 +20,14 @@ export function capitalizeFirst(text) {
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
 }
+
+/** Orders names ignoring case and accents, with numbers by value. One collator is reused: each is slow to build. */
+export const compareNames = new Intl.Collator("en-US", {
+  numeric: true,
+  sensitivity: "base",
+}).compare;
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(" · ");
+}

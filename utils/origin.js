@@ -1,0 +1,58 @@
+// Decides the point from which distances are measured.
+
+import { CITY_CENTER } from "../constants/city.js";
+import { getDistanceMeters } from "./geo.js";
+
+const MAX_VISITOR_DISTANCE_METERS = 80_000;
+const MIN_MOVEMENT_METERS = 50;
+
+function getCityCenterOrigin(notice) {
+  return {
+    mode: "virtual",
+    ...CITY_CENTER,
+    label: "City center",
+    isChosen: false,
+    notice,
+  };
+}
+
+/**
+ * Returns `{ mode, lat, lng, label, isChosen, notice }`.
+ * `choice` is null, `{ mode: "device" }` or a virtual origin. `notice` explains a fallback to the
+ * city center: "denied", "unavailable", "far", or null while no position has been reported.
+ */
+export function resolveOrigin({ choice, position, failure }) {
+  if (choice?.mode === "virtual") {
+    return { ...choice, isChosen: true, notice: null };
+  }
+  if (!position) {
+    return getCityCenterOrigin(failure);
+  }
+  if (
+    !choice &&
+    getDistanceMeters(position, CITY_CENTER) > MAX_VISITOR_DISTANCE_METERS
+  ) {
+    return getCityCenterOrigin("far");
+  }
+  return {
+    mode: "device",
+    lat: position.lat,
+    lng: position.lng,
+    label: "You",
+    isChosen: Boolean(choice),
+    notice: null,
+  };
+}
+
+/** Movement counts when it exceeds both 50 m and the error of the new `fix`. */
+export function hasMoved(position, fix) {
+  return (
+    getDistanceMeters(position, fix) >
+    Math.max(MIN_MOVEMENT_METERS, fix.accuracyMeters ?? 0)
+  );
+}
+
+/** Changes when the origin is replaced, but not when the device moves. */
+export function getOriginKey({ mode, lat, lng }) {
+  return mode === "device" ? mode : `${lat},${lng}`;
+}
