@@ -12,6 +12,7 @@ export const palette = {
   accentTint: "#E0ECEE",
   onAccent: "#FFFFFF",
   highlight: "#F4B544",
+  devicePosition: "#1A73E8",
   success: "#25693F",
   warning: "#7D5200",
   danger: "#A53F22",
@@ -31,4 +32,15 @@ export const tones = {
   success: { color: palette.success, tint: "#E1F0E4" },
   warning: { color: palette.warning, tint: "#FBEECF" },
   danger: { color: palette.danger, tint: "#F9E6DE" },
+};
+
+export const artworkColors = {
+  sky: "#FAE3B8",
+  mountain: "#C9A79A",
+  hill: "#8FA58A",
+  stucco: "#FFFCF5",
+  tile: "#B84E2D",
+  shade: "#35565F",
+  palm: "#1F4A3C",
+  sea: "#2A7B8F",
 };

@@ -1,0 +1,43 @@
+// An inline notice with an optional `action` of `{ label, onPress }`.
+
+import { StyleSheet, View } from "react-native";
+
+import { tones } from "../../theme/palette.js";
+import { radii, spacing } from "../../theme/tokens.js";
+import Icon from "./Icon.js";
+import TextButton from "./TextButton.js";
+import Typography from "./Typography.js";
+
+export default function Banner({
+  message,
+  icon = "information-circle",
+  tone = "warning",
+  action,
+  style,
+}) {
+  const { color, tint } = tones[tone];
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: tint }, style]}
+    >
+      <Icon name={icon} size={18} color={color} />
+      <Typography variant="small" style={styles.message}>
+        {message}
+      </Typography>
+      {action && <TextButton color={color} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.button,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,34 @@
+// The base of every control: a role, a label, a 44 pt target and pressed feedback.
+
+import { Pressable, StyleSheet } from "react-native";
+
+import { MIN_TOUCH_SIZE } from "../../theme/tokens.js";
+
+export default function Touchable({
+  label,
+  role = "button",
+  isDisabled = false,
+  style,
+  ...pressableProps
+}) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  pressed: { opacity: 0.75, transform: [{ scale: 0.98 }] },
+  disabled: { opacity: 0.55 },
+});

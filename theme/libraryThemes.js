@@ -1,0 +1,45 @@
+// Paseo's tokens in the theme formats of React Native Paper and React Navigation.
+
+import { DefaultTheme } from "@react-navigation/native";
+import { configureFonts, MD3LightTheme } from "react-native-paper";
+
+import { palette } from "./palette.js";
+import { fonts } from "./tokens.js";
+
+export const paperTheme = {
+  ...MD3LightTheme,
+  fonts: configureFonts({
+    config: {
+      fontFamily: fonts.regular,
+      fontWeight: "normal",
+      letterSpacing: 0,
+    },
+  }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: palette.accent,
+    onPrimary: palette.onAccent,
+    primaryContainer: palette.accentTint,
+    onPrimaryContainer: palette.accent,
+    background: palette.page,
+    surface: palette.card,
+    surfaceVariant: palette.bar,
+    onSurface: palette.text,
+    onSurfaceVariant: palette.muted,
+    outline: palette.inputBorder,
+    outlineVariant: palette.border,
+    error: palette.danger,
+  },
+};
+
+export const navigationTheme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: palette.accent,
+    background: palette.page,
+    card: palette.bar,
+    text: palette.text,
+    border: palette.border,
+  },
+};
