@@ -1,0 +1,104 @@
+// The four filters of a category, in one scrolling row.
+
+import { useState } from "react";
+
+import { PRICE_LEVELS } from "../../constants/content.js";
+import { updateFilters } from "../../stores/filtersStore.js";
+import { getListingIcon } from "../../utils/listingIcon.js";
+import { countSubcategories } from "../../utils/listingQuery.js";
+import { capitalizeFirst, formatCount } from "../../utils/text.js";
+import { formatPriceLevel } from "../../utils/units.js";
+import OptionSheet from "../common/OptionSheet.js";
+import Pill from "../common/Pill.js";
+import PillRow from "../common/PillRow.js";
+
+const PRICE_NAMES = ["Inexpensive", "Moderate", "Upscale", "Luxury"];
+const PRICE_OPTIONS = PRICE_LEVELS.map((value, index) => ({
+  value,
+  label: `${formatPriceLevel(value)} · ${PRICE_NAMES[index]}`,
+}));
+
+function getTypeLabel([firstSubcategory, ...otherSubcategories]) {
+  if (!firstSubcategory) {
+    return "Type";
+  }
+  return (
+    capitalizeFirst(firstSubcategory) +
+    (otherSubcategories.length > 0 ? ` +${otherSubcategories.length}` : "")
+  );
+}
+
+function getTypeOptions({ category, categoryListings, filters }) {
+  return countSubcategories(categoryListings, filters.subcategories).map(
+    ([subcategory, count]) => ({
+      value: subcategory,
+      label: `${capitalizeFirst(subcategory)} (${count})`,
+      icon: getListingIcon({ category, subcategory }),
+    }),
+  );
+}
+
+export default function FilterBar({ query }) {
+  const { subcategories, priceLevels, isOpenNow, hasDeal } = query.filters;
+  const [openSheet, setOpenSheet] = useState(null);
+  const sheetProps = {
+    isVisible: true,
+    doneLabel: `Show ${formatCount(query.matches.length, "place")}`,
+    onClose: () => setOpenSheet(null),
+  };
+
+  function changeFilters(changes) {
+    updateFilters(query.category, changes);
+  }
+
+  return (
+    <>
+      <PillRow>
+        <Pill
+          label="Open now"
+          role="checkbox"
+          isSelected={isOpenNow}
+          onPress={() => changeFilters({ isOpenNow: !isOpenNow })}
+        />
+        <Pill
+          label="Has deal"
+          role="checkbox"
+          isSelected={hasDeal}
+          onPress={() => changeFilters({ hasDeal: !hasDeal })}
+        />
+        <Pill
+          label={getTypeLabel(subcategories)}
+          hasMenu
+          isSelected={subcategories.length > 0}
+          onPress={() => setOpenSheet("type")}
+        />
+        <Pill
+          label={priceLevels.map(formatPriceLevel).join(", ") || "Price"}
+          hasMenu
+          isSelected={priceLevels.length > 0}
+          onPress={() => setOpenSheet("price")}
+        />
+      </PillRow>
+      {openSheet === "type" && (
+        <OptionSheet
+          title="Type"
+          options={getTypeOptions(query)}
+          value={subcategories}
+          onChange={(value) => changeFilters({ subcategories: value })}
+          {...sheetProps}
+        />
+      )}
+      {openSheet === "price" && (
+        <OptionSheet
+          title="Price"
+          options={PRICE_OPTIONS}
+          value={priceLevels}
+          onChange={(value) =>
+            changeFilters({ priceLevels: [...value].sort() })
+          }
+          {...sheetProps}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,150 @@
+// A map that fills the screen, under a `header`, floating buttons and a bottom `card`.
+
+import { useRef, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useOrigin, usePositionRequest } from "../../hooks/useOrigin.js";
+import { useMapCamera } from "../../hooks/useMapCamera.js";
+import { useServices } from "../../context/ServicesContext.js";
+import { useConnectionStore } from "../../stores/connectionStore.js";
+import { setVirtualOrigin } from "../../stores/originStore.js";
+import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens.js";
+import IconButton from "../common/IconButton.js";
+import MapSurface from "./MapSurface.js";
+
+const MAX_PANEL_WIDTH = 520;
+const ATTRIBUTION_HEIGHT = 32;
+// The height of a card that shows a route, which is fitted before the card has grown.
+const ROUTE_CARD_HEIGHT = 250;
+
+function getRoutePadding({ pageHeight, headerBottom }, bottomInset) {
+  if (!pageHeight || !headerBottom) {
+    return null;
+  }
+  const top = headerBottom + spacing.xxl;
+  const bottom = ROUTE_CARD_HEIGHT + bottomInset + spacing.xxl;
+  // Padding must leave the route some room on a short screen.
+  const scale = Math.min(1, (0.85 * pageHeight) / (top + bottom));
+  return { top: top * scale, bottom: bottom * scale, left: 48, right: 96 };
+}
+
+export default function FullMap({
+  header,
+  card,
+  extraButton,
+  selectedPin,
+  directions,
+  bottomInset = 0,
+  ...surfaceProps
+}) {
+  usePositionRequest();
+  const insets = useSafeAreaInsets();
+  const origin = useOrigin();
+  const mapRef = useRef(null);
+  const isOffline = useConnectionStore((state) => state.isOffline);
+  const isMapShown = useServices().map.isAvailable && !isOffline;
+  const [layout, setLayout] = useState({
+    pageHeight: 0,
+    headerBottom: 0,
+    cardHeight: 0,
+  });
+  const { camera, recenterCamera } = useMapCamera({
+    origin,
+    destination: directions && selectedPin,
+    padding: getRoutePadding(layout, bottomInset),
+  });
+
+  function updateLayout(changes) {
+    setLayout((currentLayout) => ({ ...currentLayout, ...changes }));
+  }
+
+  return (
+    <View
+      role="main"
+      style={styles.page}
+      onLayout={({ nativeEvent }) =>
+        updateLayout({ pageHeight: nativeEvent.layout.height })
+      }
+    >
+      <MapSurface
+        ref={mapRef}
+        origin={origin}
+        selectedPin={selectedPin}
+        routePoints={directions?.points}
+        camera={camera}
+        bottomInset={layout.cardHeight}
+        onLongPress={setVirtualOrigin}
+        {...surfaceProps}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <View
+          style={[styles.header, { paddingTop: insets.top + spacing.md }]}
+          onLayout={({ nativeEvent }) =>
+            updateLayout({ headerBottom: nativeEvent.layout.height })
+          }
+        >
+          {header}
+        </View>
+        <View style={styles.buttons}>
+          {isMapShown && (
+            <>
+              <IconButton
+                label="Recenter"
+                icon="locate"
+                isFloating
+                onPress={recenterCamera}
+              />
+              {extraButton}
+              <IconButton
+                label="Zoom out"
+                icon="remove"
+                isFloating
+                onPress={() => mapRef.current?.zoomBy(-1)}
+              />
+              <IconButton
+                label="Zoom in"
+                icon="add"
+                isFloating
+                onPress={() => mapRef.current?.zoomBy(1)}
+              />
+            </>
+          )}
+        </View>
+        <ScrollView
+          style={styles.cardArea}
+          alwaysBounceVertical={false}
+          onLayout={({ nativeEvent }) =>
+            updateLayout({ cardHeight: nativeEvent.layout.height })
+          }
+        >
+          {card && (
+            <View style={[styles.card, { marginBottom: bottomInset }]}>
+              {card}
+            </View>
+          )}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  overlay: { pointerEvents: "box-none" },
+  header: { maxWidth: MAX_PANEL_WIDTH, pointerEvents: "box-none" },
+  // A column that grows up from the bottom right and wraps leftward when the screen is short.
+  buttons: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "column-reverse",
+    flexWrap: "wrap-reverse",
+    alignContent: "flex-start",
+    gap: spacing.sm,
+    marginBottom: ATTRIBUTION_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: "box-none",
+  },
+  cardArea: { flexGrow: 0, maxWidth: MAX_PANEL_WIDTH },
+  card: { padding: spacing.md, paddingTop: spacing.xs },
+});

@@ -1,0 +1,34 @@
+// Explains why distances are measured from the city center.
+
+import { openSettings } from "expo-linking";
+import { Platform } from "react-native";
+
+import { CITY_NAME } from "../../constants/city.js";
+import { useOrigin } from "../../hooks/useOrigin.js";
+import { restartPositionWatch } from "../../stores/positionStore.js";
+import Banner from "../common/Banner.js";
+
+const NOTICES = {
+  denied: {
+    message: "Location is off, so distances are from the city center.",
+    // A page cannot open the browser's settings.
+    action:
+      Platform.OS === "web"
+        ? undefined
+        : { label: "Turn on", onPress: openSettings },
+  },
+  unavailable: {
+    message: "We can't find you, so distances are from the city center.",
+    action: { label: "Retry", onPress: restartPositionWatch },
+  },
+  far: {
+    message: `You're far from ${CITY_NAME}, so distances are from the city center.`,
+  },
+};
+
+export default function OriginBanner({ style }) {
+  const { notice } = useOrigin();
+  return notice ? (
+    <Banner icon="location" style={style} {...NOTICES[notice]} />
+  ) : null;
+}

@@ -1,0 +1,3 @@
+// A development build on a phone has every native module, so it replaces no service.
+
+export const standInServices = {};

@@ -1,0 +1,13 @@
+// The services that the dev entry point replaces in a browser.
+
+import { mapService } from "../../services/mapService";
+
+const localMapService = {
+  isAvailable: true,
+  loadEngine: async () =>
+    (await import("./map/localMapEngine.js")).localMapEngine,
+};
+
+export const standInServices = {
+  map: mapService.isAvailable ? mapService : localMapService,
+};

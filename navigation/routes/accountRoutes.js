@@ -1,0 +1,2 @@
+export const ACCOUNT_ROUTES = [];
+export const ACCOUNT_TAB_ROUTES = [];

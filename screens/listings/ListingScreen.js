@@ -1,0 +1,85 @@
+// Everything about one listing.
+
+import BookmarkButton from "../../components/cards/BookmarkButton.js";
+import ActionRow from "../../components/common/ActionRow.js";
+import DetailPage from "../../components/common/DetailPage.js";
+import IconButton from "../../components/common/IconButton.js";
+import MissingEntry from "../../components/common/MissingEntry.js";
+import TextButton from "../../components/common/TextButton.js";
+import Typography from "../../components/common/Typography.js";
+import AmenityList from "../../components/listing/AmenityList.js";
+import ListingFacts from "../../components/listing/ListingFacts.js";
+import ListingHeading from "../../components/listing/ListingHeading.js";
+import PinMap from "../../components/map/PinMap.js";
+import { useListing } from "../../hooks/useGuide.js";
+import { openLink, shareListing } from "../../stores/linkActions.js";
+import { palette } from "../../theme/palette.js";
+import { hasCoordinates } from "../../utils/geo.js";
+import { getListingIcon } from "../../utils/listingIcon.js";
+
+const OSM_COPYRIGHT_URL = "https://www.openstreetmap.org/copyright";
+
+export default function ListingScreen({ navigation, route }) {
+  const { id } = route.params;
+  const listing = useListing(id);
+  if (!listing) {
+    return <MissingEntry />;
+  }
+
+  const locationActions = [
+    {
+      label: "Directions",
+      icon: "navigate",
+      onPress: () =>
+        navigation.navigate("Directions", { targetType: "listing", id }),
+    },
+  ];
+
+  return (
+    <DetailPage
+      name={listing.name}
+      photos={listing.photos}
+      tone={listing.category}
+      icon={getListingIcon(listing)}
+      actions={
+        <>
+          <IconButton
+            label="Share"
+            icon="share-outline"
+            isFloating
+            onPress={() => shareListing(listing)}
+          />
+          <BookmarkButton
+            targetType="listing"
+            targetId={id}
+            name={listing.name}
+            isFloating
+          />
+        </>
+      }
+    >
+      <ListingHeading listing={listing} />
+      {hasCoordinates(listing) && <ActionRow actions={locationActions} />}
+      {Boolean(listing.description) && (
+        <Typography>{listing.description}</Typography>
+      )}
+      <ListingFacts listing={listing} />
+      <AmenityList amenities={listing.amenities} />
+      {hasCoordinates(listing) && (
+        <PinMap
+          label={`Map of ${listing.name}`}
+          pin={listing}
+          center={listing}
+        />
+      )}
+      {Boolean(listing.osmRef) && (
+        <TextButton
+          role="link"
+          label="Place data © OpenStreetMap contributors"
+          color={palette.muted}
+          onPress={() => openLink(OSM_COPYRIGHT_URL)}
+        />
+      )}
+    </DetailPage>
+  );
+}

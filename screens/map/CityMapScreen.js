@@ -1,0 +1,102 @@
+// The full-screen map of listings.
+
+import { useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import Card from "../../components/common/Card.js";
+import TextButton from "../../components/common/TextButton.js";
+import FilterSummary from "../../components/listing/FilterSummary.js";
+import CategoryPills from "../../components/map/CategoryPills.js";
+import FullMap from "../../components/map/FullMap.js";
+import OriginControls from "../../components/map/OriginControls.js";
+import PreviewCard from "../../components/map/PreviewCard.js";
+import StackedPinsSheet from "../../components/map/StackedPinsSheet.js";
+import { CATEGORY_KEYS } from "../../constants/categories.js";
+import { CITY_NAME } from "../../constants/city.js";
+import { useDirections } from "../../hooks/useDirections.js";
+import { useListingQuery } from "../../hooks/useListingQuery.js";
+import { floatingStyle, spacing } from "../../theme/tokens.js";
+import { hasCoordinates } from "../../utils/geo.js";
+
+const NO_SELECTION = { ids: [], isRouting: false };
+
+export default function CityMapScreen({ navigation, route }) {
+  const category = CATEGORY_KEYS.find((key) => key === route.params?.category);
+  const query = useListingQuery(category);
+  // One id shows the preview card; several show the sheet for stacked pins.
+  const [selection, setSelection] = useState(NO_SELECTION);
+
+  const selectedListings = query.matches.filter(
+    (listing) => selection.ids.includes(listing.id) && hasCoordinates(listing),
+  );
+  const isStack = selection.ids.length > 1;
+  const previewListing = isStack ? undefined : selectedListings[0];
+  const directions = useDirections(selection.isRouting ? previewListing : null);
+
+  const selectPins = useCallback(
+    (ids) => setSelection({ ids, isRouting: false }),
+    [],
+  );
+  const clearSelection = useCallback(() => setSelection(NO_SELECTION), []);
+
+  const header = (
+    <OriginControls onMoveTo={() => navigation.navigate("MoveTo")}>
+      <CategoryPills
+        category={category}
+        onChange={(nextCategory) =>
+          navigation.setParams({ category: nextCategory })
+        }
+      />
+      {category && (
+        <Card style={styles.summary}>
+          <FilterSummary query={query} isDetailed>
+            <TextButton
+              label="List"
+              icon="list"
+              onPress={() => navigation.navigate("Category", { category })}
+            />
+          </FilterSummary>
+        </Card>
+      )}
+    </OriginControls>
+  );
+
+  const card = previewListing && (
+    <PreviewCard
+      listing={previewListing}
+      directions={directions}
+      onOpen={({ id }) => navigation.navigate("Listing", { id })}
+      onDirections={() => setSelection({ ...selection, isRouting: true })}
+      onClose={clearSelection}
+    />
+  );
+
+  return (
+    <>
+      <FullMap
+        label={`Map of ${CITY_NAME}`}
+        pins={query.matches}
+        selectedPin={previewListing}
+        directions={directions}
+        header={header}
+        card={card}
+        onPinsPress={selectPins}
+        onPress={clearSelection}
+      />
+      <StackedPinsSheet
+        listings={isStack ? selectedListings : []}
+        onSelect={({ id }) => selectPins([id])}
+        onClose={clearSelection}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    ...floatingStyle,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+});
