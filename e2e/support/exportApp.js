@@ -1,0 +1,50 @@
+// Runs `expo export` with the test settings and no network access.
+
+import { execFileSync } from "node:child_process";
+import { mkdirSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { API_ORIGIN, APP_ORIGIN } from "./addresses.js";
+
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
+
+export function getBuildDirectory(entry, platform) {
+  return path.join(ROOT_DIRECTORY, ".build", entry, platform);
+}
+
+/** `entry` is "dev" or "release". */
+export function exportApp(entry, platform, extraArguments = []) {
+  // Metro caches inlined settings in the temporary directory, so test builds get one of their own.
+  const cacheDirectory = path.join(tmpdir(), `paseo-${entry}-export`);
+  mkdirSync(cacheDirectory, { recursive: true });
+  const outputDirectory = getBuildDirectory(entry, platform);
+  execFileSync(
+    "npx",
+    [
+      "expo",
+      "export",
+      "--platform",
+      platform,
+      ...extraArguments,
+      "--output-dir",
+      outputDirectory,
+      entry === "dev" ? "dev" : ".",
+    ],
+    {
+      cwd: ROOT_DIRECTORY,
+      stdio: ["ignore", "ignore", "inherit"],
+      env: {
+        ...process.env,
+        TMPDIR: cacheDirectory,
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        EXPO_NO_DOTENV: "1",
+        EXPO_PUBLIC_API_URL: API_ORIGIN,
+        EXPO_PUBLIC_WEB_URL: APP_ORIGIN,
+        EXPO_PUBLIC_MAPBOX_TOKEN: "",
+      },
+    },
+  );
+  return outputDirectory;
+}
