@@ -10,8 +10,8 @@ CREATE TABLE gazetteer_entries (
   house_number text CHECK ((house_number IS NOT NULL) = (kind = 'address')),
   address text,
   osm_ref text,
-  lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
-  lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+  lat latitude NOT NULL,
+  lng longitude NOT NULL,
   -- The import that last changed the row. A server reads the rows above the last revision it saw.
   revision integer NOT NULL
 );

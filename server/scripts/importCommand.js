@@ -6,6 +6,7 @@ import { pino } from "pino";
 
 import { createPool, migrateDatabase } from "../config/database.js";
 import { readStorageSettings } from "../config/settings.js";
+import { isDatabaseUnavailable } from "../models/databaseErrors.js";
 import { createModels } from "../models/index.js";
 
 /** Resolves `argument` against the directory where npm was invoked, which npm itself leaves. */
@@ -25,13 +26,20 @@ export async function runWithStorage(callback) {
   }
 }
 
+function describeError(error) {
+  // A refused connection can be an AggregateError with an empty message.
+  const detail = error.message || error.code;
+  return isDatabaseUnavailable(error)
+    ? `The database at DATABASE_URL is unavailable (${detail}).`
+    : detail;
+}
+
 /** Runs a Commander `program`. A failure prints its message, without a stack, and sets exit code 1. */
 export async function runCommand(program) {
   try {
     await program.showHelpAfterError().parseAsync();
   } catch (error) {
-    // A refused connection is an AggregateError with an empty message.
-    console.error(`Import failed. ${error.message || error.code}`);
+    console.error(`Import failed. ${describeError(error)}`);
     process.exitCode = 1;
   }
 }

@@ -8,8 +8,9 @@ import { buildGazetteerEntries } from "./gazetteerEntries.js";
 import { mapListingFields } from "./listingFields.js";
 import { classifyTags } from "./subcategories.js";
 
-// A business is often mapped twice: as a node and as its building.
-const SAME_PLACE_RADIUS_METERS = 30;
+// A business is often mapped several times: as a node, and as each of its buildings.
+const SAME_POSITION_RADIUS_METERS = 30;
+const SAME_ADDRESS_RADIUS_METERS = 250;
 const FEATURE_TYPE_KEYS = [
   "attraction",
   "shop",
@@ -89,26 +90,44 @@ function buildValidListing(feature) {
   return { listing: fields.name ? fields : null, warnings };
 }
 
-/** Returns a function that records a listing and says whether it repeats one recorded before. */
-function createDuplicateCheck() {
-  const osmRefs = new Set();
+function isSameBusiness(first, second) {
+  const hasSameAddress =
+    first.address !== null && first.address === second.address;
+  return (
+    getDistanceMeters(first, second) <=
+    (hasSameAddress ? SAME_ADDRESS_RADIUS_METERS : SAME_POSITION_RADIUS_METERS)
+  );
+}
+
+/** Returns a function that gives the earlier listing that its argument repeats, or else records it. */
+function createDuplicateFinder() {
+  const listingsByOsmRef = new Map();
   const listingsByName = new Map();
   return (listing) => {
     const nameKey = `${listing.subcategory}/${foldText(listing.name)}`;
     const sameNameListings = listingsByName.get(nameKey) ?? [];
-    if (
-      osmRefs.has(listing.osmRef) ||
-      sameNameListings.some(
-        (other) =>
-          getDistanceMeters(other, listing) <= SAME_PLACE_RADIUS_METERS,
-      )
-    ) {
-      return true;
+    const original =
+      listingsByOsmRef.get(listing.osmRef) ??
+      sameNameListings.find((other) => isSameBusiness(other, listing));
+    if (!original) {
+      listingsByOsmRef.set(listing.osmRef, listing);
+      listingsByName.set(nameKey, [...sameNameListings, listing]);
     }
-    osmRefs.add(listing.osmRef);
-    listingsByName.set(nameKey, [...sameNameListings, listing]);
-    return false;
+    return original;
   };
+}
+
+function copyMissingFields(original, duplicate) {
+  if (!original.hours) {
+    original.hours = duplicate.hours;
+    original.hoursNote = duplicate.hoursNote;
+  }
+  for (const field of ["description", "address", "phone", "website"]) {
+    original[field] ??= duplicate[field];
+  }
+  original.amenities = [
+    ...new Set([...original.amenities, ...duplicate.amenities]),
+  ];
 }
 
 /** Returns `{ listings, gazetteerEntries, skips: [{ reason, detail }], warnings }`. */
@@ -116,7 +135,7 @@ export function planImport(features) {
   const listings = [];
   const skips = [];
   const warnings = [];
-  const checkDuplicate = createDuplicateCheck();
+  const findOriginal = createDuplicateFinder();
   const { compare } = new Intl.Collator("en", { numeric: true });
   // Sorting makes every run keep the same one of two duplicates, whatever the file's order.
   const sortedFeatures = features.toSorted((first, second) =>
@@ -133,7 +152,11 @@ export function planImport(features) {
     const result = buildValidListing(feature);
     if (!result.listing) {
       skips.push({ reason: "Name too short or too long", detail });
-    } else if (checkDuplicate(result.listing)) {
+      continue;
+    }
+    const original = findOriginal(result.listing);
+    if (original) {
+      copyMissingFields(original, result.listing);
       skips.push({ reason: "Repeated in the file", detail });
     } else {
       listings.push(result.listing);

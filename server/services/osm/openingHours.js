@@ -14,6 +14,7 @@ const CITY_LOCATION = {
   lon: String(CITY_CENTER.lng),
   address: { country_code: CITY_REGION.countryCode, state: CITY_REGION.state },
 };
+const PUBLIC_HOLIDAY = "PH";
 const OSM_WEEKDAYS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
 const WEEKDAY = `(?:${OSM_WEEKDAYS.join("|")})`;
 const WEEKDAY_RANGE_PATTERN = new RegExp(`^${WEEKDAY}(?:-${WEEKDAY})?$`);
@@ -24,9 +25,15 @@ const RULE_PATTERN = new RegExp(
 // A selector that covers more days a year than this is a season, which one week cannot represent.
 const MAX_EXCEPTION_DAY_COUNT = 27;
 const REFERENCE_YEAR_RANGE = [new Date(2025, 0, 1), new Date(2026, 0, 1)];
-// "9:00-5:00" may close at 5 AM or 5 PM.
-const AMBIGUOUS_CLOSE_PATTERN =
-  /\d\s*[-–]\s*[1-9](?![\d:.]*\s*[ap]\.?m)(?:[:.]\d\d)?(?![\d:.\]])/i;
+const AMBIGUOUS_TIME_PATTERNS = [
+  // "9:00-5:00" may close at 5 AM or 5 PM.
+  /\d\s*[-–]\s*[1-9]([:.]\d\d)?(?![\d:.\]]|\s*[ap]\.?m)/i,
+  // "5-9pm" may open at 5 AM or 5 PM.
+  /\d\s*[-–]\s*[\d:.]+\s*p\.?m/i,
+];
+
+// The library takes about a millisecond per value, and an export repeats many values.
+const resultsByText = new Map();
 
 function expandWeekdayRange(range) {
   const [firstIndex, lastIndex = firstIndex] = range
@@ -40,6 +47,9 @@ function expandWeekdayRange(range) {
 }
 
 function isOccasionalSelector(selector) {
+  if (selector === PUBLIC_HOLIDAY) {
+    return true;
+  }
   const selectorWithoutYears = selector.replace(/\d{4} /g, "");
   const [durationMs] = new OpeningHours(
     selectorWithoutYears,
@@ -91,14 +101,24 @@ function getHoursNote(rules) {
   if (exceptions.length === 0) {
     return null;
   }
-  return exceptions.every((exception) => exception === "PH")
+  return exceptions.every((exception) => exception === PUBLIC_HOLIDAY)
     ? "Holiday hours may differ"
     : "Hours differ on some days";
 }
 
-/** Returns `{ hours, hoursNote }`, or null if `text` does not state one unambiguous week. */
-export function parseOpeningHours(text) {
-  const rules = AMBIGUOUS_CLOSE_PATTERN.test(text) ? null : parseRules(text);
+function convertHours(text) {
+  const isAmbiguous = AMBIGUOUS_TIME_PATTERNS.some((pattern) =>
+    pattern.test(text),
+  );
+  const rules = isAmbiguous ? null : parseRules(text);
   const hours = rules && buildWeeklyHours(rules);
   return hours && { hours, hoursNote: getHoursNote(rules) };
+}
+
+/** Returns `{ hours, hoursNote }`, or null if `text` does not state one unambiguous week. */
+export function parseOpeningHours(text) {
+  if (!resultsByText.has(text)) {
+    resultsByText.set(text, convertHours(text));
+  }
+  return resultsByText.get(text);
 }

@@ -52,6 +52,15 @@ function normalizeTags(properties) {
   );
 }
 
+/** Expands osmium's "n1", "w1" and "r1". Its area "a<id>" is way id / 2 if even, else relation (id - 1) / 2. */
+function expandShortId(text) {
+  const [, initial, id] = /^([nwra])(\d+)$/.exec(text) ?? [];
+  if (initial === "a") {
+    return `${id % 2 === 0 ? "way" : "relation"}/${Math.floor(id / 2)}`;
+  }
+  return initial ? `${OSM_TYPES_BY_INITIAL[initial]}/${id}` : text;
+}
+
 /** Reads the id as overpass-turbo, osmtogeojson, osmium or QuickOSM writes it. */
 function getGeoJsonOsmRef(featureId, properties) {
   const candidates = [
@@ -63,12 +72,7 @@ function getGeoJsonOsmRef(featureId, properties) {
   ];
   const osmRefs = candidates
     .filter((candidate) => typeof candidate === "string")
-    .map((candidate) =>
-      candidate.replace(
-        /^[nwr](?=\d)/,
-        (initial) => `${OSM_TYPES_BY_INITIAL[initial]}/`,
-      ),
-    )
+    .map(expandShortId)
     .map(parseOsmRef);
   return osmRefs.find(Boolean) ?? null;
 }

@@ -36,7 +36,7 @@ export function getAddressId(streetName, houseNumber) {
   return `address/${getStreetKey(streetName)}/${foldText(houseNumber)}`;
 }
 
-/** Returns "cabrillo" for "Cabrillo St", because visitors often guess the street type. */
+/** Returns "cabrillo" for "Cabrillo St". */
 export function removeStreetType(streetText) {
   const terms = splitTerms(streetText);
   const typeIndex = terms.findLastIndex((term) => STREET_TYPES.has(term));

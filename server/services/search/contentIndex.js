@@ -7,7 +7,12 @@ const ENTRY_DESCRIBERS = {
   listings: (listing) => ({
     name: listing.name,
     keywords: [listing.subcategory, listing.category],
-    text: [listing.description, listing.address, ...listing.amenities],
+    text: [
+      listing.description,
+      listing.address,
+      // "Wi-Fi" is typed as "wifi".
+      listing.amenities.join(" ").replaceAll("-", ""),
+    ],
   }),
   events: (event) => ({
     name: event.title,

@@ -24,12 +24,13 @@ function interpolateHouseNumber(path, houseNumber) {
   };
 }
 
+function describeEntry({ name, aliases }) {
+  return { name, aliases };
+}
+
 export function createGazetteerIndex(gazetteerModel) {
-  const placeIndex = createSearchIndex(({ name, aliases }) => ({
-    name,
-    keywords: aliases,
-  }));
-  const streetIndex = createSearchIndex(({ name }) => ({ name }));
+  const placeIndex = createSearchIndex(describeEntry);
+  const streetIndex = createSearchIndex(describeEntry);
   // House numbers never match fuzzily, so addresses need no search index.
   const addressesById = new Map();
   const pathsByStreetId = new Map();

@@ -3,11 +3,13 @@
 import { getDistanceMeters, hasCoordinates } from "../../../utils/geo.js";
 import { getAddressId, parseAddress, removeStreetType } from "./addressText.js";
 import { NAME_AND_KEYWORD_FIELDS } from "./searchIndex.js";
-import { splitTerms } from "./searchTerms.js";
+import { joinTerms } from "./searchTerms.js";
 
 const MAX_PLACE_COUNT = 10;
 // Leaves enough candidates once those that name the same place are merged.
 const MAX_CANDIDATE_COUNT = 3 * MAX_PLACE_COUNT;
+// Between the costs of a prefix match and a fuzzy match.
+const OTHER_STREET_TYPE_COST = 5;
 const SAME_PLACE_RADIUS_METERS = 50;
 const APPROXIMATE_RADIUS_METERS = 1500;
 
@@ -23,11 +25,17 @@ function toListingPlace({ name, address, lat, lng, osmRef }) {
   };
 }
 
+/** Also matches without the street type, which visitors guess: "Cabrillo St" is Cabrillo Boulevard, not Carrillo Street. */
 function findStreetHits(gazetteerIndex, streetText) {
   const hits = gazetteerIndex.findStreetHits(streetText);
-  return hits.length > 0
-    ? hits
-    : gazetteerIndex.findStreetHits(removeStreetType(streetText));
+  if (hits[0]?.cost <= OTHER_STREET_TYPE_COST) {
+    return hits;
+  }
+  const otherTypeHits = gazetteerIndex
+    .findStreetHits(removeStreetType(streetText))
+    .filter(({ cost }) => cost <= 0)
+    .map((hit) => ({ ...hit, cost: OTHER_STREET_TYPE_COST }));
+  return [...otherTypeHits, ...hits];
 }
 
 function findNameHits({ listingIndex, gazetteerIndex }, text) {
@@ -99,6 +107,10 @@ function compareHits(first, second) {
   );
 }
 
+function listNameKeys({ name, aliases = [] }) {
+  return [name, ...aliases].map(joinTerms);
+}
+
 function isSamePlace(first, second) {
   if (first.osmRef && first.osmRef === second.osmRef) {
     return true;
@@ -109,7 +121,9 @@ function isSamePlace(first, second) {
       : SAME_PLACE_RADIUS_METERS;
   return (
     getDistanceMeters(first, second) <= radiusMeters &&
-    splitTerms(first.name).join("") === splitTerms(second.name).join("")
+    listNameKeys(first).some((nameKey) =>
+      listNameKeys(second).includes(nameKey),
+    )
   );
 }
 

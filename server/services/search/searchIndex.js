@@ -2,7 +2,7 @@
 
 import MiniSearch from "minisearch";
 
-import { joinAdjacentTerms, splitTerms } from "./searchTerms.js";
+import { joinAdjacentTerms, joinTerms, splitTerms } from "./searchTerms.js";
 import {
   findTermMatches,
   findWholeNameMatches,
@@ -97,7 +97,7 @@ function compareHits(first, second) {
   );
 }
 
-/** `describeEntry(entry)` returns `{ name, keywords?, text? }`; the last two are arrays of strings or nulls. */
+/** `describeEntry(entry)` returns `{ name, aliases?, keywords?, text? }`; the last three are arrays of strings or nulls. */
 export function createSearchIndex(describeEntry) {
   const recordsById = new Map();
   // Documents and queries arrive as folded terms separated by spaces.
@@ -108,14 +108,19 @@ export function createSearchIndex(describeEntry) {
   });
 
   function buildDocument(entry) {
-    const { name, keywords = [], text = [] } = describeEntry(entry);
+    const {
+      name,
+      aliases = [],
+      keywords = [],
+      text = [],
+    } = describeEntry(entry);
     const nameTerms = splitTerms(name);
     return {
       id: entry.id,
       name: nameTerms.join(" "),
       namePairs: joinAdjacentTerms(nameTerms).join(" "),
-      wholeName: nameTerms.join(""),
-      keywords: splitTerms(keywords.join(" ")).join(" "),
+      wholeName: [name, ...aliases].map(joinTerms).join(" "),
+      keywords: splitTerms([...aliases, ...keywords].join(" ")).join(" "),
       text: splitTerms(text.join(" ")).join(" "),
       nameTermCount: nameTerms.length,
     };

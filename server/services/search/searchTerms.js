@@ -39,6 +39,11 @@ export function splitTerms(text) {
   return foldText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
+/** Returns `text` folded, without spaces or punctuation. */
+export function joinTerms(text) {
+  return splitTerms(text).join("");
+}
+
 /** Returns each two adjacent terms as one, so that "icecream" finds "ice cream". */
 export function joinAdjacentTerms(terms) {
   return terms.slice(1).map((term, index) => terms[index] + term);
