@@ -4,6 +4,7 @@ import { palette } from "../theme/palette.js";
 
 export const MAP_STYLE_URL = "mapbox://styles/mapbox/streets-v12";
 export const MAX_MAP_ZOOM = 19;
+export const DISTRICT_ZOOM = 14;
 export const STREET_ZOOM = 15;
 export const CAMERA_DURATION_MS = 500;
 

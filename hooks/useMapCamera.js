@@ -3,7 +3,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 
-import { STREET_ZOOM } from "../constants/mapLayers.js";
+import { DISTRICT_ZOOM } from "../constants/mapLayers.js";
 import { getOriginKey } from "../utils/origin.js";
 
 /** With a `destination`, the camera fits the route inside `padding`, which is null until it is measured. */
@@ -15,7 +15,7 @@ export function useMapCamera({ origin, destination, padding }) {
   function createCamera() {
     return destinationId
       ? { points: [origin, destination], padding }
-      : { center: origin, zoom: STREET_ZOOM };
+      : { center: origin, zoom: DISTRICT_ZOOM };
   }
 
   const [view, setView] = useState(() => ({

@@ -1,7 +1,12 @@
 // Renders the whole app as a phone would run it, opened by a link.
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, cleanup, render, screen } from "@testing-library/react-native";
+import {
+  act,
+  cleanupAsync,
+  render,
+  screen,
+} from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import App from "../../App.js";
@@ -22,7 +27,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   await AsyncStorage.clear();
 });
@@ -55,7 +60,7 @@ export async function renderApp({
   position = CITY_CENTER,
   locationPermission = "granted",
 } = {}) {
-  cleanup();
+  await cleanupAsync();
   [useConnectionStore, usePositionStore, useSnackbarStore].forEach((store) =>
     store.setState(store.getInitialState()),
   );
