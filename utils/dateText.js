@@ -1,7 +1,10 @@
 // Names city dates for people. `date` and `today` are "YYYY-MM-DD".
 
+import { DateTime } from "luxon";
+
+import { CITY_NAME } from "../constants/city.js";
 import { DAY_MS } from "../constants/time.js";
-import { parseCityDateTime } from "./cityTime.js";
+import { isDeviceOnCityTime } from "./cityTime.js";
 
 const RELATIVE_DAY_NAMES = new Map([
   [-1, "Yesterday"],
@@ -16,12 +19,22 @@ export function getRelativeDayName(date, today) {
   );
 }
 
-/** Formats `date` with a Luxon `pattern`, and adds the year when it is not that of `today`. */
+/** Formats a date or a month with a Luxon `pattern`. A plain date has no zone, and UTC skips the slow offset lookup. */
+export function formatPlainDate(date, pattern) {
+  return DateTime.fromISO(date, { zone: "utc", locale: "en-US" }).toFormat(
+    pattern,
+  );
+}
+
+/** Like `formatPlainDate`, but adds the year when it is not that of `today`. */
 export function formatDate(date, today, pattern) {
   const isThisYear = date.startsWith(today.slice(0, "YYYY".length));
-  return parseCityDateTime(date).toFormat(
-    isThisYear ? pattern : `${pattern}, yyyy`,
-  );
+  return formatPlainDate(date, isThisYear ? pattern : `${pattern}, yyyy`);
+}
+
+/** Returns "Friday, January 15". */
+export function formatFullDate(date, today) {
+  return formatDate(date, today, "cccc, LLLL d");
 }
 
 /** Returns a relative name such as "Today", or "Fri, Jan 15". */
@@ -43,4 +56,9 @@ export function formatDateRange({ from, to }, today) {
     return `${fromText} – ${toText}`;
   }
   return from ? `From ${fromText}` : `Until ${toText}`;
+}
+
+/** Returns " Santa Barbara time" when the device's zone differs from the city's at `instant`, otherwise "". */
+export function getZoneSuffix(instant) {
+  return isDeviceOnCityTime(instant) ? "" : ` ${CITY_NAME} time`;
 }

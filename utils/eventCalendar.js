@@ -17,7 +17,7 @@ export function getEventSpan(event) {
   };
 }
 
-/** Returns the spans of `events`, sorted by start time. */
+/** Returns the spans of `events` by start time. Ties go by id, so a poll never reorders them. */
 export function sortEventSpans(events) {
   return events
     .map(getEventSpan)
@@ -28,105 +28,123 @@ export function sortEventSpans(events) {
     );
 }
 
+function getMonth(date) {
+  return date.slice(0, "YYYY-MM".length);
+}
+
+function addMonths(month, monthCount) {
+  return parseCityDateTime(month)
+    .plus({ months: monthCount })
+    .toFormat("yyyy-MM");
+}
+
+// Both take dates or months, which sort as text, and ignore null.
+const getEarliest = (...values) => values.filter(Boolean).sort().shift();
+const getLatest = (...values) => values.filter(Boolean).sort().pop();
+
 function filterOverlapping(spans, startMs, endMs) {
   return spans.filter((span) => span.startMs < endMs && span.lastMs >= startMs);
 }
 
-function getDayStartMs(date) {
-  return parseCityDateTime(date).toMillis();
+function filterByRange(spans, { from, to }) {
+  const startMs = parseCityDateTime(from).toMillis();
+  const endMs = to
+    ? parseCityDateTime(to).plus({ days: 1 }).toMillis()
+    : Infinity;
+  return startMs < endMs ? filterOverlapping(spans, startMs, endMs) : [];
 }
 
-export function filterSpansByRange(spans, { from, to }) {
-  if (to && to < from) {
-    return [];
+/** Lists the days of `range` that have events. One event can last for years, so it stops after `maxRowCount` rows. */
+function groupByDay(spans, range, maxRowCount) {
+  const days = [];
+  let remainingSpans = filterByRange(spans, range);
+  let earliestDate = range.from;
+  let rowCount = 0;
+  while (remainingSpans.length > 0 && rowCount < maxRowCount) {
+    const date = getLatest(
+      earliestDate,
+      getCityDate(remainingSpans[0].startMs),
+    );
+    const nextDay = parseCityDateTime(date).plus({ days: 1 });
+    const dayEndMs = nextDay.toMillis();
+    const events = filterOverlapping(remainingSpans, -Infinity, dayEndMs).map(
+      ({ event }) => event,
+    );
+    days.push({ date, events });
+    rowCount += events.length;
+    remainingSpans =
+      date === range.to
+        ? []
+        : filterOverlapping(remainingSpans, dayEndMs, Infinity);
+    earliestDate = nextDay.toISODate();
   }
-  return filterOverlapping(
-    spans,
-    getDayStartMs(from),
-    to ? getDayStartMs(addDays(to, 1)) : Infinity,
-  );
+  return { days, rowCount, hasMoreDays: remainingSpans.length > 0 };
+}
+
+/** Returns `[{ date, eventCount }]` from `range.from` to the end of its month or of the range. */
+function countByDay(spans, range) {
+  let day = parseCityDateTime(range.from);
+  const lastDate = getEarliest(range.to, day.endOf("month").toISODate());
+  const monthSpans = filterByRange(spans, { from: range.from, to: lastDate });
+  const monthDays = [];
+  while (day.toISODate() <= lastDate) {
+    const nextDay = day.plus({ days: 1 });
+    const eventCount = filterOverlapping(
+      monthSpans,
+      day.toMillis(),
+      nextDay.toMillis(),
+    ).length;
+    monthDays.push({ date: day.toISODate(), eventCount });
+    day = nextDay;
+  }
+  return monthDays;
 }
 
 /**
- * Returns `[{ date, events }]` for the days of `range` that have events; `spans` must be sorted.
- * An event can last for years, so the result stops at the day that brings it to `maxRowCount` events.
+ * Applies `selection`, `{ from, to, subcategories, month, selectedDate }`, to sorted `spans`.
+ * `monthDays` fills the month strip. `days` is the selected day, or every day from the strip's first on.
+ * `previousMonth` and `nextMonth` are null where there is nothing more to see.
  */
-export function groupEventsByDay(spans, range, maxRowCount) {
-  const days = [];
-  let remainingSpans = filterSpansByRange(spans, range);
-  let dayStart = parseCityDateTime(range.from);
-  let rowCount = 0;
-  while (remainingSpans.length > 0 && rowCount < maxRowCount) {
-    const nextDayStart = dayStart.plus({ days: 1 });
-    const daySpans = filterOverlapping(
-      remainingSpans,
-      dayStart.toMillis(),
-      nextDayStart.toMillis(),
-    );
-    if (daySpans.length === 0) {
-      dayStart = parseCityDateTime(getCityDate(remainingSpans[0].startMs));
-      continue;
-    }
-    const date = dayStart.toISODate();
-    days.push({ date, events: daySpans.map(({ event }) => event) });
-    if (date === range.to) {
-      break;
-    }
-    rowCount += daySpans.length;
-    remainingSpans = filterOverlapping(
-      remainingSpans,
-      nextDayStart.toMillis(),
-      Infinity,
-    );
-    dayStart = nextDayStart;
-  }
-  return days;
-}
-
-export function getMonth(date) {
-  return date.slice(0, "YYYY-MM".length);
-}
-
-export function addMonths(month, monthCount) {
-  return getMonth(
-    parseCityDateTime(month).plus({ months: monthCount }).toISODate(),
+export function buildCalendar(spans, selection, { today, maxRowCount }) {
+  const { to, subcategories } = selection;
+  const from = getLatest(today, selection.from);
+  const matches = filterByRange(spans, { from, to }).filter(
+    ({ event }) =>
+      subcategories.length === 0 || subcategories.includes(event.subcategory),
   );
+
+  const month = getLatest(getMonth(from), selection.month);
+  const nextMonth = addMonths(month, 1);
+  const hasLaterEvents =
+    filterByRange(matches, { from: `${nextMonth}-01`, to }).length > 0;
+  const visibleRange = { from: getLatest(from, `${month}-01`), to };
+  const selectedDate =
+    selection.selectedDate && getLatest(from, selection.selectedDate);
+  const listRange = selectedDate
+    ? { from: selectedDate, to: selectedDate }
+    : visibleRange;
+
+  return {
+    matchCount: matches.length,
+    month,
+    previousMonth: month > getMonth(from) ? addMonths(month, -1) : null,
+    nextMonth: hasLaterEvents ? nextMonth : null,
+    monthDays: countByDay(matches, visibleRange),
+    selectedDate,
+    ...groupByDay(matches, listRange, maxRowCount),
+  };
 }
 
-/** Returns the latest of `dates`, ignoring null. */
-export function getLatestDate(...dates) {
-  return dates.filter(Boolean).sort().pop();
-}
-
-/** Returns `[{ date, eventCount }]` for the days of `month` that lie in `range`. */
-export function listMonthDays(spans, month, { from, to }) {
-  const days = [];
-  let dayStart = parseCityDateTime(getLatestDate(from, `${month}-01`));
-  let date = dayStart.toISODate();
-  while (getMonth(date) === month && (!to || date <= to)) {
-    const nextDayStart = dayStart.plus({ days: 1 });
-    const daySpans = filterOverlapping(
-      spans,
-      dayStart.toMillis(),
-      nextDayStart.toMillis(),
-    );
-    days.push({ date, eventCount: daySpans.length });
-    dayStart = nextDayStart;
-    date = dayStart.toISODate();
-  }
-  return days;
-}
-
-/** Returns the date filter's shortcuts as `[{ label, range }]`. */
+/** Returns the date filter's shortcuts as `[{ label, from, to }]`. */
 export function listRangePresets(today) {
   const { weekday } = parseCityDateTime(today);
-  const weekend = {
-    from: addDays(today, Math.max(0, SATURDAY_WEEKDAY - weekday)),
-    to: addDays(today, SUNDAY_WEEKDAY - weekday),
-  };
   return [
-    { label: "Today", range: { from: today, to: today } },
-    { label: "This weekend", range: weekend },
-    { label: "Next 7 days", range: { from: today, to: addDays(today, 6) } },
+    { label: "Today", from: today, to: today },
+    {
+      label: "This weekend",
+      from: addDays(today, Math.max(0, SATURDAY_WEEKDAY - weekday)),
+      to: addDays(today, SUNDAY_WEEKDAY - weekday),
+    },
+    { label: "Next 7 days", from: today, to: addDays(today, 6) },
   ];
 }

@@ -1,22 +1,42 @@
 // Describes when an event runs, in the city's time.
 
 import { formatCityTime, getCityDate } from "./cityTime.js";
-import { formatDay } from "./dateText.js";
+import { formatDay, formatFullDate } from "./dateText.js";
 import { getEventSpan } from "./eventCalendar.js";
 
-/** Returns "Today · 5 PM – 7:30 PM", or "Fri, Jan 15, 8 PM – Sun, Jan 17, 8 AM" for several days. */
-export function formatEventTime(event, today) {
+/** `endTime` is null for an event without a duration, and `lastDate` is null for one on a single day. */
+function getEventTimes(event) {
   const { startMs, lastMs } = getEventSpan(event);
   const firstDate = getCityDate(startMs);
   const lastDate = getCityDate(lastMs);
-  const firstDay = formatDay(firstDate, today);
-  const startTime = formatCityTime(event.startsAt);
-  if (event.startsAt === event.endsAt) {
-    return `${firstDay} · ${startTime}`;
-  }
   const isEndAtMidnight = getCityDate(event.endsAt) !== lastDate;
   const endTime = isEndAtMidnight ? "midnight" : formatCityTime(event.endsAt);
-  return firstDate === lastDate
-    ? `${firstDay} · ${startTime} – ${endTime}`
-    : `${firstDay}, ${startTime} – ${formatDay(lastDate, today)}, ${endTime}`;
+  return {
+    firstDate,
+    lastDate: lastDate === firstDate ? null : lastDate,
+    startTime: formatCityTime(startMs),
+    endTime: event.startsAt === event.endsAt ? null : endTime,
+  };
+}
+
+function formatTimeRange(startTime, endTime) {
+  return endTime ? `${startTime} – ${endTime}` : startTime;
+}
+
+/** Returns a card's line: "Today · 5 PM – 7:30 PM", or "Fri, Jan 15, 8 PM – Sun, Jan 17, 8 AM". */
+export function formatEventTime(event, today) {
+  const { firstDate, lastDate, startTime, endTime } = getEventTimes(event);
+  const firstDay = formatDay(firstDate, today);
+  return lastDate
+    ? `${firstDay}, ${startTime} – ${formatDay(lastDate, today)}, ${endTime}`
+    : `${firstDay} · ${formatTimeRange(startTime, endTime)}`;
+}
+
+/** Returns the two lines of an event's page, with the dates in full. */
+export function formatEventSchedule(event, today) {
+  const { firstDate, lastDate, startTime, endTime } = getEventTimes(event);
+  const firstDay = formatFullDate(firstDate, today);
+  return lastDate
+    ? `${firstDay}, ${startTime} to\n${formatFullDate(lastDate, today)}, ${endTime}`
+    : `${firstDay}\n${formatTimeRange(startTime, endTime)}`;
 }

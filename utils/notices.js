@@ -3,7 +3,8 @@
 
 import { CITY_NAME } from "../constants/city.js";
 import { HOUR_MS } from "../constants/time.js";
-import { formatCityTime, isDeviceOnCityTime } from "./cityTime.js";
+import { formatCityTime } from "./cityTime.js";
+import { getZoneSuffix } from "./dateText.js";
 import { formatCount } from "./text.js";
 
 const REMINDER_LEAD_MS = 2 * HOUR_MS;
@@ -32,8 +33,7 @@ export function parseNoticeId(noticeId) {
 }
 
 function formatReminderText({ title, startsAt }) {
-  const zoneSuffix = isDeviceOnCityTime(startsAt) ? "" : ` ${CITY_NAME} time`;
-  return `${title} starts at ${formatCityTime(startsAt)}${zoneSuffix}.`;
+  return `${title} starts at ${formatCityTime(startsAt)}${getZoneSuffix(startsAt)}.`;
 }
 
 /** Returns `[{ id, date, text }]` for the soonest `events` whose reminder time is after `nowMs`. */

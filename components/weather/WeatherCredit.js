@@ -1,0 +1,44 @@
+// The links that Open-Meteo's license requires beside its data.
+
+import { StyleSheet, View } from "react-native";
+
+import { openLink } from "../../stores/linkActions.js";
+import { spacing } from "../../theme/tokens.js";
+import Touchable from "../common/Touchable.js";
+import Typography from "../common/Typography.js";
+
+const PROVIDER_URL = "https://open-meteo.com/";
+const LICENSE_URL = "https://creativecommons.org/licenses/by/4.0/";
+
+function CreditLink({ label, url }) {
+  return (
+    <Touchable role="link" style={styles.link} onPress={() => openLink(url)}>
+      <Typography variant="caption" style={styles.label}>
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+export default function WeatherCredit({ isCompact = false }) {
+  if (isCompact) {
+    return <CreditLink label="Open-Meteo" url={PROVIDER_URL} />;
+  }
+  return (
+    <View style={styles.row}>
+      <CreditLink label="Weather data by Open-Meteo.com" url={PROVIDER_URL} />
+      <CreditLink label="CC BY 4.0" url={LICENSE_URL} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: spacing.lg,
+  },
+  link: { justifyContent: "center" },
+  label: { textDecorationLine: "underline" },
+});

@@ -1,0 +1,28 @@
+// The stored weather. A missing or stale snapshot is requested at once, then each minute and on reconnect.
+
+import { useEffect } from "react";
+
+import { useClockStore } from "../stores/clockStore.js";
+import { useConnectionStore } from "../stores/connectionStore.js";
+import {
+  refreshWeather,
+  useWeatherRequestStore,
+  useWeatherStore,
+} from "../stores/weatherStore.js";
+import { isSnapshotStale } from "../utils/weather.js";
+
+export function useWeather() {
+  const snapshot = useWeatherStore((state) => state.snapshot);
+  const { isPending, error } = useWeatherRequestStore();
+  const nowMs = useClockStore((state) => state.nowMs);
+  const isOffline = useConnectionStore((state) => state.isOffline);
+  const isStale = !snapshot || isSnapshotStale(snapshot, nowMs);
+
+  useEffect(() => {
+    if (isStale) {
+      refreshWeather();
+    }
+  }, [isStale, nowMs, isOffline]);
+
+  return { snapshot, isStale, isPending, error };
+}
