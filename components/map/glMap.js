@@ -31,6 +31,8 @@ export function moveCamera(
   { center, zoom, points, padding },
   duration = CAMERA_DURATION_MS,
 ) {
+  // A map that was just hidden still has its fallback size, which would offset the move.
+  map.resize();
   if (center) {
     map.easeTo({ center: toLngLat(center), zoom, duration });
   } else {
