@@ -1,6 +1,11 @@
 // The replaceable services, as a release provides them.
 
 import { mapService } from "./mapService";
+import { pushService } from "./pushService";
 import { routingService } from "./routingService.js";
 
-export const releaseServices = { map: mapService, routing: routingService };
+export const releaseServices = {
+  map: mapService,
+  push: pushService,
+  routing: routingService,
+};

@@ -1,9 +1,10 @@
 // Home's artwork: the mountains, a tiled arcade with its tower, palms and the sea.
 
 import { StyleSheet } from "react-native";
-import Svg, { Circle, G, Path, Rect } from "react-native-svg";
+import Svg, { Circle, Path, Rect } from "react-native-svg";
 
 import { artworkColors as colors, palette } from "../../theme/palette.js";
+import Palm from "./Palm.js";
 
 const SKYLINE_HEIGHT = 150;
 // The scene is anchored at the right edge; a wider screen reveals more of its left.
@@ -26,15 +27,6 @@ function Arch({ x, y = 138, width = 12, height = 20 }) {
       d={`M${x} ${y}v${radius - height}a${radius} ${radius} 0 0 1 ${width} 0v${height - radius}z`}
       fill={colors.shade}
     />
-  );
-}
-
-function Palm({ x, scale }) {
-  return (
-    <G transform={`translate(${x} 139) scale(${scale})`} fill={colors.palm}>
-      <Path d="M-2 0C0-25 1-45-2-68h3C5-45 4-25 3 0z" />
-      <Path d="M0-68c-9-10-22-8-28 3 9-5 18-6 28-3zM0-68c9-10 22-8 28 3-9-5-18-6-28-3zM0-68c-13-2-22 6-23 18 6-9 13-15 23-18zM0-68c13-2 22 6 23 18-6-9-13-15-23-18zM0-68c-2-11-9-17-19-16 8 3 14 8 19 16zM0-68c2-11 9-17 19-16-8 3-14 8-19 16z" />
-    </G>
   );
 }
 
@@ -87,7 +79,7 @@ export default function Skyline() {
         strokeWidth={1.2}
       />
       {PALMS.map((palm) => (
-        <Palm key={palm.x} {...palm} />
+        <Palm key={palm.x} y={139} {...palm} />
       ))}
       <Rect y={138} width={SCENE_WIDTH} height={12} fill={colors.sea} />
     </Svg>

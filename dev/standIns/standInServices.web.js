@@ -1,6 +1,7 @@
 // The services that the dev entry point replaces in a browser.
 
 import { mapService } from "../../services/mapService";
+import { localPushService } from "./localPushService.js";
 
 const localMapService = {
   isAvailable: true,
@@ -10,4 +11,5 @@ const localMapService = {
 
 export const standInServices = {
   map: mapService.isAvailable ? mapService : localMapService,
+  push: localPushService,
 };
