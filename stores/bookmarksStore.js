@@ -1,26 +1,84 @@
-// The listings and events that the visitor saved.
+// The listings and events that the visitor saved. With an account, each change also enters the outbox.
 
+import { MAX_BOOKMARKS_PER_ACCOUNT } from "../constants/limits.js";
+import {
+  applyBookmarkChanges,
+  BOOKMARK_LIMIT_MESSAGE,
+  BOOKMARK_TARGET_TYPES,
+  hasBookmark,
+} from "../utils/bookmarkChanges.js";
+import { enqueueEntry, getPendingPayloads } from "./outboxStore.js";
 import { createPersistedStore } from "./persistedStore.js";
+import { getProfile } from "./sessionStore.js";
+import { showSnackbar } from "./snackbarStore.js";
+
+// Keeps a request under MAX_JSON_BODY_BYTES even when every name has the maximum length.
+const UPLOAD_BATCH_SIZE = 250;
 
 export const useBookmarksStore = createPersistedStore({
   name: "bookmarks",
   initialState: { bookmarks: [] },
-  isValid: ({ bookmarks }) => bookmarks.every((bookmark) => bookmark.targetId),
+  isValid: ({ bookmarks }) =>
+    bookmarks.every(
+      ({ targetType, targetId }) =>
+        targetId && BOOKMARK_TARGET_TYPES.includes(targetType),
+    ),
+  merge: (storedState, { bookmarks = [] }) => ({
+    bookmarks: applyBookmarkChanges(storedState.bookmarks, { add: bookmarks }),
+  }),
 });
 
+function saveChanges(changes) {
+  if (getProfile()) {
+    enqueueEntry("bookmarks", changes);
+  }
+  useBookmarksStore.save(({ bookmarks }) => ({
+    bookmarks: applyBookmarkChanges(bookmarks, changes),
+  }));
+}
+
+export function addBookmark(bookmark) {
+  if (
+    useBookmarksStore.getState().bookmarks.length >= MAX_BOOKMARKS_PER_ACCOUNT
+  ) {
+    showSnackbar(BOOKMARK_LIMIT_MESSAGE);
+    return;
+  }
+  saveChanges({ add: [bookmark] });
+}
+
+export function removeBookmark({ targetType, targetId }) {
+  saveChanges({ remove: [{ targetType, targetId }] });
+}
+
 export function toggleBookmark({ targetType, targetId, name }) {
-  return useBookmarksStore.save(({ bookmarks }) => {
-    const otherBookmarks = bookmarks.filter(
-      (bookmark) => bookmark.targetId !== targetId,
-    );
-    if (otherBookmarks.length < bookmarks.length) {
-      return { bookmarks: otherBookmarks };
-    }
-    return {
-      bookmarks: [
-        ...bookmarks,
-        { targetType, targetId, name, createdAt: new Date().toISOString() },
-      ],
-    };
+  const target = { targetType, targetId };
+  if (hasBookmark(useBookmarksStore.getState().bookmarks, target)) {
+    removeBookmark(target);
+  } else {
+    addBookmark({ ...target, name, createdAt: new Date().toISOString() });
+  }
+}
+
+/** Queues every bookmark on the device as an addition, which merges it into the account. */
+export async function enqueueAllBookmarks() {
+  const { bookmarks } = useBookmarksStore.getState();
+  for (let index = 0; index < bookmarks.length; index += UPLOAD_BATCH_SIZE) {
+    await enqueueEntry("bookmarks", {
+      add: bookmarks.slice(index, index + UPLOAD_BATCH_SIZE),
+    });
+  }
+}
+
+/** Replaces the device's list with `serverBookmarks`, then replays the changes still in the outbox. */
+export function applyServerBookmarks(serverBookmarks) {
+  const confirmedBookmarks = serverBookmarks.map(
+    ({ id, userId, ...bookmark }) => bookmark,
+  );
+  return useBookmarksStore.save({
+    bookmarks: applyBookmarkChanges(
+      confirmedBookmarks,
+      ...getPendingPayloads("bookmarks"),
+    ),
   });
 }

@@ -2,6 +2,7 @@
 // where `createdAt` is an ISO string in UTC and so compares as text.
 
 import { MAX_BOOKMARKS_PER_ACCOUNT } from "../constants/limits.js";
+import { memoizeByIdentity } from "./memoize.js";
 import { formatCount } from "./text.js";
 
 export const BOOKMARK_TARGET_TYPES = ["listing", "event"];
@@ -9,6 +10,14 @@ export const BOOKMARK_LIMIT_MESSAGE = `You can keep up to ${formatCount(MAX_BOOK
 
 export function getBookmarkKey({ targetType, targetId }) {
   return `${targetType}:${targetId}`;
+}
+
+const getKeySet = memoizeByIdentity(
+  (bookmarks) => new Set(bookmarks.map(getBookmarkKey)),
+);
+
+export function hasBookmark(bookmarks, target) {
+  return getKeySet(bookmarks).has(getBookmarkKey(target));
 }
 
 function mergeDuplicates(first, second) {
@@ -20,21 +29,23 @@ function mergeDuplicates(first, second) {
   };
 }
 
-/** Applies `remove`, then `add`. A target that is added twice keeps its earliest date and latest name. */
-export function applyBookmarkChanges(bookmarks, { add, remove }) {
+/** Applies each `{ add?, remove? }` in order, removals first. A duplicate keeps its earliest date and latest name. */
+export function applyBookmarkChanges(bookmarks, ...changeSets) {
   const bookmarkByKey = new Map(
     bookmarks.map((bookmark) => [getBookmarkKey(bookmark), bookmark]),
   );
-  for (const target of remove) {
-    bookmarkByKey.delete(getBookmarkKey(target));
-  }
-  for (const bookmark of add) {
-    const key = getBookmarkKey(bookmark);
-    const existingBookmark = bookmarkByKey.get(key);
-    bookmarkByKey.set(
-      key,
-      existingBookmark ? mergeDuplicates(existingBookmark, bookmark) : bookmark,
-    );
+  for (const { add = [], remove = [] } of changeSets) {
+    for (const target of remove) {
+      bookmarkByKey.delete(getBookmarkKey(target));
+    }
+    for (const bookmark of add) {
+      const key = getBookmarkKey(bookmark);
+      const duplicate = bookmarkByKey.get(key);
+      bookmarkByKey.set(
+        key,
+        duplicate ? mergeDuplicates(duplicate, bookmark) : bookmark,
+      );
+    }
   }
   return [...bookmarkByKey.values()];
 }

@@ -5,6 +5,7 @@ import {
   useBookmarksStore,
 } from "../../stores/bookmarksStore.js";
 import { palette } from "../../theme/palette.js";
+import { hasBookmark } from "../../utils/bookmarkChanges.js";
 import IconButton from "../common/IconButton.js";
 
 export default function BookmarkButton({
@@ -14,7 +15,7 @@ export default function BookmarkButton({
   ...buttonProps
 }) {
   const isSaved = useBookmarksStore(({ bookmarks }) =>
-    bookmarks.some((bookmark) => bookmark.targetId === targetId),
+    hasBookmark(bookmarks, { targetType, targetId }),
   );
   return (
     <IconButton

@@ -25,10 +25,7 @@ export function createBookmarkService({ models }) {
       createdAt: clampToNow(bookmark.createdAt ?? new Date().toISOString()),
     }));
     // One INSERT ... ON CONFLICT statement cannot name the same row twice.
-    const uniqueAdditions = applyBookmarkChanges([], {
-      add: datedAdditions,
-      remove: [],
-    });
+    const uniqueAdditions = applyBookmarkChanges([], { add: datedAdditions });
     const bookmarks = await models.bookmarks.applyChanges(
       accountId,
       { add: uniqueAdditions, remove },
