@@ -9,6 +9,12 @@ import { API_ORIGIN, APP_ORIGIN } from "./addresses.js";
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
 
+export const EXPO_OFFLINE_ENVIRONMENT = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_NO_DOTENV: "1",
+};
+
 export function getBuildDirectory(entry, platform) {
   return path.join(ROOT_DIRECTORY, ".build", entry, platform);
 }
@@ -37,9 +43,7 @@ export function exportApp(entry, platform, extraArguments = []) {
       env: {
         ...process.env,
         TMPDIR: cacheDirectory,
-        EXPO_OFFLINE: "1",
-        EXPO_NO_TELEMETRY: "1",
-        EXPO_NO_DOTENV: "1",
+        ...EXPO_OFFLINE_ENVIRONMENT,
         EXPO_PUBLIC_API_URL: API_ORIGIN,
         EXPO_PUBLIC_WEB_URL: APP_ORIGIN,
         EXPO_PUBLIC_MAPBOX_TOKEN: "",
