@@ -63,3 +63,20 @@ test("one poll applies the net of several edits on a phone whose clock is an hou
   await page.clock.fastForward("00:55");
   await expect(locateNames(page)).toHaveText(["Republished", "Sunrise"]);
 });
+
+test("two browser tabs keep each other's bookmarks", async ({
+  page,
+  context,
+  guide,
+}) => {
+  await guide.addListing({ name: "First" });
+  await guide.addListing({ name: "Second" });
+  const otherPage = await context.newPage();
+  await Promise.all([page.goto("/"), otherPage.goto("/")]);
+  await expect(locateNames(otherPage)).toHaveCount(2);
+
+  await page.getByRole("checkbox", { name: "Save First" }).click();
+  await otherPage.getByRole("checkbox", { name: "Save Second" }).click();
+  await page.reload();
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(2);
+});

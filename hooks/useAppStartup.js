@@ -7,8 +7,12 @@ import { useEffect, useState } from "react";
 import { startClock } from "../stores/clockStore.js";
 import { startGuidePolling } from "../stores/guidePolling.js";
 import { loadCachedGuide } from "../stores/guideStore.js";
-import { loadPersistedStores } from "../stores/persistedStore.js";
+import {
+  followExternalWrites,
+  loadPersistedStores,
+} from "../stores/persistedStore.js";
 import { startPositionTracking } from "../stores/positionStore.js";
+import { loadToken } from "../stores/sessionStore.js";
 import { fontAssets } from "../theme/fontAssets.js";
 
 SplashScreen.preventAutoHideAsync();
@@ -20,8 +24,8 @@ export function useAppStartup() {
   const isReady = isStorageLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    Promise.all([loadPersistedStores(), loadCachedGuide()]).then(() =>
-      setIsStorageLoaded(true),
+    Promise.all([loadPersistedStores(), loadCachedGuide(), loadToken()]).then(
+      () => setIsStorageLoaded(true),
     );
   }, []);
 
@@ -30,6 +34,7 @@ export function useAppStartup() {
       return undefined;
     }
     const stopFunctions = [
+      followExternalWrites(),
       startClock(),
       startGuidePolling(),
       startPositionTracking(),

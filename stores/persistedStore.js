@@ -9,6 +9,7 @@ import {
   USER_DATA_PREFIX,
   writeText,
 } from "../services/deviceStorage.js";
+import { subscribeToExternalWrites } from "../services/storageEvents";
 import { showSnackbar } from "./snackbarStore.js";
 
 const FORMAT_VERSION = 1;
@@ -71,6 +72,13 @@ export function createPersistedStore({
     isLoaded = true;
   }
 
+  async function adoptStoredState() {
+    const record = parseRecord(await readText(key), isValid);
+    if (record?.version === FORMAT_VERSION) {
+      useStore.setState(record.state);
+    }
+  }
+
   async function writeState() {
     try {
       if (!isLoaded) {
@@ -98,6 +106,8 @@ export function createPersistedStore({
   };
 
   registeredStores.push({
+    key,
+    adoptStoredState,
     isCache,
     loadState,
     resetState: () => useStore.setState(initialState, true),
@@ -109,6 +119,13 @@ export function createPersistedStore({
 export async function loadPersistedStores() {
   registeredStores.forEach((store) => store.resetState());
   await Promise.allSettled(registeredStores.map((store) => store.loadState()));
+}
+
+/** Adopts what another browser tab saves, so that this tab's next save does not undo it. */
+export function followExternalWrites() {
+  return subscribeToExternalWrites((key) =>
+    registeredStores.find((store) => store.key === key)?.adoptStoredState(),
+  );
 }
 
 export function resetCacheStores() {

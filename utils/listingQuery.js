@@ -80,14 +80,18 @@ export function filterListings(
 }
 
 function sortByDistance(listings, origin) {
-  const locatedListings = listings
-    .filter(hasCoordinates)
-    .map((listing) => ({ listing, meters: getDistanceMeters(origin, listing) }))
-    .sort((first, second) => first.meters - second.meters)
-    .map(({ listing }) => listing);
-  return locatedListings.concat(
-    listings.filter((listing) => !hasCoordinates(listing)),
+  const distances = listings.map((listing) =>
+    hasCoordinates(listing)
+      ? getDistanceMeters(origin, listing)
+      : Number.MAX_VALUE,
   );
+  return listings
+    .map((_, index) => index)
+    .sort(
+      (firstIndex, secondIndex) =>
+        distances[firstIndex] - distances[secondIndex],
+    )
+    .map((index) => listings[index]);
 }
 
 /** Returns the matching listings in `query.filters.sortOrder`. Distance is measured from `query.origin`. */
