@@ -87,13 +87,13 @@ describe("AR places", () => {
 });
 
 describe("AR position", () => {
-  const start = { ...CITY_CENTER, accuracyMeters: 10, timestamp: 0 };
+  const start = { ...CITY_CENTER, accuracyMeters: 10, timestampMs: 0 };
 
-  function measureSmoothedStep(meters, timestamp) {
+  function measureSmoothedStep(meters, timestampMs) {
     const fix = {
       ...start,
       ...getDestinationPoint(start, 90, meters),
-      timestamp,
+      timestampMs,
     };
     return getDistanceMeters(start, smoothPosition(start, fix));
   }

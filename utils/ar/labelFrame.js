@@ -17,7 +17,15 @@ const SCALE_DURATION_MS = 120;
 // Bearings change in steps, once per position fix.
 const BEARING_TIME_CONSTANT_MS = 250;
 
-export const EMPTY_FRAME = { placements: [], isSteep: false };
+export const EMPTY_FRAME = {
+  heading: 0,
+  pitch: 0,
+  roll: 0,
+  halfViewDegrees: 0,
+  isSteep: false,
+  horizonY: 0,
+  placements: [],
+};
 
 /** Returns a placement for each label that is in view or still scaling out. */
 function createPlacements({ labels, previousFrame, direction, elapsedMs }) {
@@ -165,4 +173,8 @@ export function computeFrame({ pose, labels, area, previousFrame, elapsedMs }) {
       (placement) => placement.isSelected || placement.scale > 0,
     ),
   };
+}
+
+export function findPlacement(frame, listingId) {
+  return frame.placements.find(({ label }) => label.id === listingId);
 }

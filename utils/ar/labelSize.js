@@ -1,11 +1,12 @@
 // Label dimensions. Rows are assigned before any label is rendered, so text widths are estimated.
 
+import { memoizeByIdentity } from "../memoize.js";
+
 export const LABEL_METRICS = {
   padding: 6,
   iconSize: 30,
   nameFontSize: 14,
   nameLineHeight: 16,
-  detailFontSize: 12,
   detailLineHeight: 16,
   // The list of places shows the same text at the full system size.
   maxFontScale: 1.5,
@@ -22,21 +23,19 @@ const NARROW_CHARACTERS = /[ .,'’!:;|()Ifijlrt-]/g;
 const WIDE_CHARACTERS = /[A-HJ-Z&@]/g;
 const EXTRA_WIDE_CHARACTERS = /[mwMW\u2E80-\uFFFF]/g;
 
-const nameWidthsByListing = new WeakMap();
-
 function countMatches(text, pattern) {
   return text.match(pattern)?.length ?? 0;
 }
 
 /** Returns a slight overestimate of the width of `name` in Figtree Bold. */
-function estimateNameWidth(name) {
+const estimateNameWidth = memoizeByIdentity(({ name }) => {
   const widthEm =
     0.6 * name.length -
     0.24 * countMatches(name, NARROW_CHARACTERS) +
     0.12 * countMatches(name, WIDE_CHARACTERS) +
     0.32 * countMatches(name, EXTRA_WIDE_CHARACTERS);
   return widthEm * LABEL_METRICS.nameFontSize;
-}
+});
 
 /** Returns the height of a label whose name takes two lines. */
 export function getLabelHeight(fontScale) {
@@ -45,11 +44,8 @@ export function getLabelHeight(fontScale) {
 }
 
 export function getLabelWidth(listing, fontScale) {
-  if (!nameWidthsByListing.has(listing)) {
-    nameWidthsByListing.set(listing, estimateNameWidth(listing.name));
-  }
   const textWidth = Math.max(
-    Math.min(nameWidthsByListing.get(listing), MAX_TEXT_WIDTH),
+    Math.min(estimateNameWidth(listing), MAX_TEXT_WIDTH),
     listing.hours ? MIN_TEXT_WIDTH_WITH_HOURS : MIN_TEXT_WIDTH,
   );
   return NON_TEXT_WIDTH + Math.ceil(textWidth * fontScale);

@@ -1,18 +1,32 @@
 // Smooths position fixes, and decides whether a fix is recent and accurate enough for AR.
 
-import { MINUTE_MS, SECOND_MS } from "../../constants/time.js";
+import { SECOND_MS } from "../../constants/time.js";
 import { getDistanceMeters } from "../geo.js";
 
-export const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
+export const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 const MAX_GOOD_ACCURACY_METERS = 30;
 const MAX_WALKING_METERS_PER_SECOND = 2;
+
+/**
+ * A watch may start with a cached fix. `previousFix` is the one that the same watch delivered before:
+ * a steady sequence is current even if the phone's clock disagrees with the satellites'.
+ */
+export function isFixCurrent(fix, previousFix, nowMs) {
+  const intervalMs = previousFix
+    ? fix.timestampMs - previousFix.timestampMs
+    : 0;
+  return (
+    nowMs - fix.timestampMs <= MAX_FIX_AGE_MS ||
+    (intervalMs > 0 && intervalMs <= MAX_FIX_AGE_MS)
+  );
+}
 
 export function isFixPoor({ accuracyMeters }) {
   return accuracyMeters > MAX_GOOD_ACCURACY_METERS;
 }
 
 /**
- * Moves `position` toward `fix`, each `{ lat, lng, accuracyMeters, timestamp }`. The weight of `fix`
+ * Moves `position` toward `fix`, each `{ lat, lng, accuracyMeters, timestampMs }`. The weight of `fix`
  * is the share of its displacement that walking, as opposed to its error, can explain.
  */
 export function smoothPosition(position, fix) {
@@ -24,7 +38,7 @@ export function smoothPosition(position, fix) {
     return fix;
   }
   const elapsedSeconds =
-    Math.max(fix.timestamp - position.timestamp, 0) / SECOND_MS;
+    Math.max(fix.timestampMs - position.timestampMs, 0) / SECOND_MS;
   const walkableMeters = MAX_WALKING_METERS_PER_SECOND * elapsedSeconds;
   const weight = walkableMeters / (walkableMeters + fix.accuracyMeters / 2);
   return {

@@ -1,0 +1,117 @@
+// The controls over the AR view. The space between the header and the footer is free for labels.
+
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useSampledFrame } from "../../hooks/useSampledFrame.js";
+import { columnStyle, spacing } from "../../theme/tokens.js";
+import { EMPTY_FRAME } from "../../utils/ar/labelFrame.js";
+import { partitionPlaces } from "../../utils/ar/places.js";
+import AlignmentPanel from "./AlignmentPanel.js";
+import ArToolbar from "./ArToolbar.js";
+import Radar from "./Radar.js";
+import ViewHint from "./ViewHint.js";
+import ViewSummary from "./ViewSummary.js";
+
+const MIN_REGULAR_WIDTH = 375;
+const REGULAR_SIZES = { gutter: spacing.md, radarSize: 94 };
+const COMPACT_SIZES = { gutter: spacing.sm, radarSize: 68 };
+
+export default function ArControls({
+  frameStore,
+  places,
+  filters,
+  isCameraMode,
+  isAligning,
+  isWaitingForFix,
+  notices,
+  onFreeAreaLayout,
+  onFiltersChange,
+  onAligningChange,
+  onToggleCamera,
+  onOpenListing,
+  onMoveTo,
+}) {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const { gutter, radarSize } =
+    width < MIN_REGULAR_WIDTH ? COMPACT_SIZES : REGULAR_SIZES;
+  const frame = useSampledFrame(frameStore);
+  const partition = partitionPlaces(places, frame);
+  const insetStyle = {
+    paddingTop: insets.top + gutter,
+    paddingBottom: insets.bottom + gutter,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <View style={[styles.controls, insetStyle]}>
+      <View style={[styles.header, { paddingHorizontal: gutter }]}>
+        <ArToolbar
+          filters={filters}
+          isCameraMode={isCameraMode}
+          onFiltersChange={onFiltersChange}
+          onAlign={() => onAligningChange(!isAligning)}
+          onToggleCamera={onToggleCamera}
+        />
+        <Radar
+          frameStore={frameStore}
+          places={places}
+          rangeMeters={filters.rangeMeters}
+          halfViewDegrees={frame.halfViewDegrees}
+          size={radarSize}
+        />
+      </View>
+      <View
+        testID="ar-free-area"
+        style={styles.freeArea}
+        onLayout={onFreeAreaLayout}
+      >
+        {frame !== EMPTY_FRAME && (
+          <ViewHint
+            frame={frame}
+            partition={partition}
+            filters={filters}
+            isWaitingForFix={isWaitingForFix}
+            onFiltersChange={onFiltersChange}
+            onMoveTo={onMoveTo}
+          />
+        )}
+      </View>
+      <View style={[styles.footer, { paddingHorizontal: gutter }]}>
+        {isAligning && (
+          <AlignmentPanel
+            frameStore={frameStore}
+            notices={notices}
+            onDone={() => onAligningChange(false)}
+          />
+        )}
+        {!isAligning && !isWaitingForFix && (
+          <ViewSummary
+            frameStore={frameStore}
+            frame={frame}
+            partition={partition}
+            target={places.find((place) => place.isTarget)}
+            isCameraMode={isCameraMode}
+            notices={notices}
+            onOpenListing={onOpenListing}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flex: 1, pointerEvents: "box-none" },
+  header: { flexDirection: "row", gap: spacing.xs, pointerEvents: "box-none" },
+  freeArea: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    margin: spacing.xs,
+    pointerEvents: "box-none",
+  },
+  footer: { ...columnStyle, gap: 6, pointerEvents: "box-none" },
+});

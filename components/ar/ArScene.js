@@ -1,0 +1,149 @@
+// Measures the screen, lays out the labels for the visitor's position, and stacks the controls on the view.
+
+import { useCallback, useEffect, useMemo, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { DEFAULT_AR_FILTERS } from "../../constants/ar.js";
+import { useArPlaces } from "../../hooks/useArPlaces.js";
+import { useArPosition } from "../../hooks/useArPosition.js";
+import { useInitialHeading } from "../../hooks/useInitialHeading.js";
+import { useTurnGestures } from "../../hooks/useTurnGestures.js";
+import { palette } from "../../theme/palette.js";
+import { createLabelArea } from "../../utils/ar/labelArea.js";
+import { createView } from "../../utils/ar/projection.js";
+import ArControls from "./ArControls.js";
+import ArNotices from "./ArNotices.js";
+import CameraFeed from "./CameraFeed";
+import DrawnHorizon from "./DrawnHorizon.js";
+import LabelLayer from "./LabelLayer.js";
+
+// The drawn horizon is lower than the camera's, so that more rows fit above it.
+const DRAWN_HORIZON_HEIGHT_FRACTION = 0.62;
+
+export default function ArScene({
+  frameStore,
+  targetId,
+  isActive,
+  isCameraMode,
+  isCompassPoor,
+  onCameraFailure,
+  onToggleCamera,
+  onOpenListing,
+  onMoveTo,
+}) {
+  const [filters, setFilters] = useState(DEFAULT_AR_FILTERS);
+  const [isAligning, setIsAligning] = useState(false);
+  const [size, setSize] = useState(null);
+  const [bounds, setBounds] = useState(null);
+  const { fontScale } = useWindowDimensions();
+  const { position, isLocating } = useArPosition(isActive);
+  // Labels from the city center would be mistaken for the street that the camera shows.
+  const isWaitingForFix = isLocating && isCameraMode;
+  const places = useArPlaces({
+    position: isWaitingForFix ? null : position,
+    filters,
+    targetId,
+  });
+
+  const area = useMemo(() => {
+    if (!size || !bounds) {
+      return null;
+    }
+    const heightFraction = isCameraMode ? 0.5 : DRAWN_HORIZON_HEIGHT_FRACTION;
+    const view = createView({ ...size, centerY: size.height * heightFraction });
+    return createLabelArea({ view, bounds, systemFontScale: fontScale });
+  }, [size, bounds, fontScale, isCameraMode]);
+
+  useEffect(() => {
+    if (area) {
+      frameStore.updateLayout({ places, position, area });
+    }
+  }, [frameStore, places, position, area, filters]);
+  useInitialHeading({ frameStore, places, isCameraMode });
+
+  const handleTurn = useCallback(
+    (degrees) => {
+      frameStore.addHeadingOffset(degrees);
+      setIsAligning(isCameraMode);
+    },
+    [frameStore, isCameraMode],
+  );
+  const dragHandlers = useTurnGestures({
+    isEnabled: isActive,
+    focalLength: area?.view.focalLength,
+    onTurn: handleTurn,
+  });
+
+  function handleFiltersChange(changes) {
+    frameStore.clearLayout();
+    setFilters({ ...filters, ...changes });
+  }
+
+  return (
+    <View
+      role="main"
+      aria-label="Look around"
+      testID="ar-scene"
+      style={styles.scene}
+      onLayout={createLayoutHandler(setSize)}
+    >
+      <View testID="ar-view" style={styles.view} {...dragHandlers}>
+        {isCameraMode && isActive && <CameraFeed onFailure={onCameraFailure} />}
+        {!isCameraMode && area && (
+          <DrawnHorizon frameStore={frameStore} view={area.view} />
+        )}
+        {area && (
+          <LabelLayer
+            frameStore={frameStore}
+            area={area}
+            stemColor={isCameraMode ? palette.card : palette.accent}
+            onOpenListing={onOpenListing}
+          />
+        )}
+      </View>
+      <ArControls
+        frameStore={frameStore}
+        places={places}
+        filters={filters}
+        isCameraMode={isCameraMode}
+        isAligning={isAligning && isCameraMode}
+        isWaitingForFix={isWaitingForFix}
+        notices={
+          <ArNotices
+            position={position}
+            targetId={targetId}
+            isPreviewing={isLocating && !isCameraMode}
+            isCompassPoor={isCompassPoor}
+          />
+        }
+        onFreeAreaLayout={createLayoutHandler(setBounds)}
+        onFiltersChange={handleFiltersChange}
+        onAligningChange={setIsAligning}
+        onToggleCamera={onToggleCamera}
+        onOpenListing={onOpenListing}
+        onMoveTo={onMoveTo}
+      />
+    </View>
+  );
+}
+
+/** A browser reports an empty layout while another screen covers this one. */
+function createLayoutHandler(setLayout) {
+  return ({ nativeEvent: { layout } }) => {
+    if (layout.width > 0) {
+      setLayout(layout);
+    }
+  };
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1, backgroundColor: palette.text },
+  view: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    overflow: "hidden",
+    userSelect: "none",
+    touchAction: "none",
+  },
+});

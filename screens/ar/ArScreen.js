@@ -1,0 +1,55 @@
+// Labels the places around the visitor, over the camera feed or a drawn horizon.
+
+import { useCallback, useState } from "react";
+
+import AccessProblem from "../../components/ar/AccessProblem.js";
+import ArScene from "../../components/ar/ArScene.js";
+import GuideGate from "../../components/common/GuideGate.js";
+import Screen from "../../components/common/Screen.js";
+import { useArSession } from "../../hooks/useArSession.js";
+import { useIsScreenActive } from "../../hooks/useIsScreenActive.js";
+import { useGuideStore } from "../../stores/guideStore.js";
+
+export default function ArScreen({ navigation, route }) {
+  const [isCameraMode, setIsCameraMode] = useState(true);
+  const isActive = useIsScreenActive();
+  const isGuideLoaded = useGuideStore(
+    (state) => state.listings.syncedAt !== null,
+  );
+  const session = useArSession({
+    isActive: isActive && isGuideLoaded,
+    isCameraMode,
+  });
+  const handleOpenListing = useCallback(
+    ({ id }) => navigation.push("Listing", { id }),
+    [navigation],
+  );
+
+  if (!isGuideLoaded || (isCameraMode && !session.hasAccess)) {
+    return (
+      <Screen title="Look around">
+        <GuideGate kind="listings">
+          <AccessProblem
+            problem={session.problem}
+            onRetry={session.retryAccess}
+            onSkipCamera={() => setIsCameraMode(false)}
+          />
+        </GuideGate>
+      </Screen>
+    );
+  }
+
+  return (
+    <ArScene
+      frameStore={session.frameStore}
+      targetId={route.params?.listingId}
+      isActive={isActive}
+      isCameraMode={isCameraMode}
+      isCompassPoor={session.isCompassPoor}
+      onCameraFailure={session.reportCameraFailure}
+      onToggleCamera={() => setIsCameraMode(!isCameraMode)}
+      onOpenListing={handleOpenListing}
+      onMoveTo={() => navigation.navigate("MoveTo")}
+    />
+  );
+}
