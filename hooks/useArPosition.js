@@ -1,20 +1,22 @@
 // The point that AR labels are placed from: a current, smoothed fix, or the virtual origin.
 
 import { useEffect, useState } from "react";
+import { Platform } from "react-native";
 
 import { CITY_CENTER } from "../constants/city.js";
+import { MINUTE_MS, SECOND_MS } from "../constants/time.js";
 import {
   restartPositionWatch,
   setPrecisePosition,
   usePositionStore,
 } from "../stores/positionStore.js";
-import {
-  isFixCurrent,
-  MAX_FIX_AGE_MS,
-  smoothPosition,
-} from "../utils/ar/position.js";
+import { isFixCurrent, smoothPosition } from "../utils/ar/position.js";
 import { useOrigin, usePositionRequest } from "./useOrigin.js";
 
+const MAX_FIX_AGE_MS = 30 * SECOND_MS;
+// A browser answers a new watch with its current position, but keeps the timestamp while that is unchanged.
+const MAX_DELIVERED_FIX_AGE_MS =
+  Platform.OS === "web" ? 4 * MINUTE_MS : MAX_FIX_AGE_MS;
 // A browser reports only changes, so a visitor who stands still needs a new watch for a new fix.
 const WATCH_RESTART_DELAY_MS = MAX_FIX_AGE_MS / 2;
 
@@ -29,8 +31,11 @@ function watchCurrentPosition(onPosition) {
     onPosition(null);
   }
 
-  function handleFix(fix) {
-    if (fix && isFixCurrent(fix, previousFix, Date.now())) {
+  function handleFix(fix, maxAgeMs) {
+    if (
+      fix &&
+      isFixCurrent({ fix, previousFix, nowMs: Date.now(), maxAgeMs })
+    ) {
       position = smoothPosition(position, fix);
       onPosition(position);
       timeoutIds.forEach(clearTimeout);
@@ -42,10 +47,10 @@ function watchCurrentPosition(onPosition) {
   }
 
   clearPosition();
-  handleFix(usePositionStore.getState().fix);
+  handleFix(usePositionStore.getState().fix, MAX_FIX_AGE_MS);
   const unsubscribe = usePositionStore.subscribe(({ fix }, previousState) => {
     if (fix !== previousState.fix) {
-      handleFix(fix);
+      handleFix(fix, MAX_DELIVERED_FIX_AGE_MS);
       previousFix = fix;
     }
   });

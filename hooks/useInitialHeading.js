@@ -1,30 +1,34 @@
 // Without the camera, starts the view facing the target or the nearest place. With it, starts uncorrected.
 
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useRef } from "react";
 
 import { sortByDistance } from "../utils/ar/places.js";
 import { getOriginKey } from "../utils/origin.js";
 import { useOrigin } from "./useOrigin.js";
 
-export function useInitialHeading({ frameStore, places, isCameraMode }) {
+export function useInitialHeading({
+  frameStore,
+  places,
+  isCameraMode,
+  isLocating,
+}) {
   const originKey = getOriginKey(useOrigin());
-  const canFacePlace = !isCameraMode && places.length > 0;
-
-  const faceFirstPlace = useEffectEvent(() => {
-    const candidates = sortByDistance(places).filter((place) => !place.isHere);
-    const place = candidates.find(({ isTarget }) => isTarget) ?? candidates[0];
-    frameStore.setHeadingOffset(place?.bearing ?? 0);
-  });
-
-  useEffect(() => {
-    if (canFacePlace) {
-      faceFirstPlace();
-    }
-  }, [canFacePlace, originKey]);
+  const initializedOriginKeyRef = useRef(null);
 
   useEffect(() => {
     if (isCameraMode) {
       frameStore.setHeadingOffset(0);
+      initializedOriginKeyRef.current = null;
     }
   }, [frameStore, isCameraMode]);
+
+  useEffect(() => {
+    if (isCameraMode || initializedOriginKeyRef.current === originKey) {
+      return;
+    }
+    const candidates = sortByDistance(places).filter((place) => !place.isHere);
+    const place = candidates.find(({ isTarget }) => isTarget) ?? candidates[0];
+    frameStore.setHeadingOffset(place?.bearing ?? 0);
+    initializedOriginKeyRef.current = isLocating ? null : originKey;
+  }, [frameStore, places, isCameraMode, isLocating, originKey]);
 }

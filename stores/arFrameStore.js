@@ -10,7 +10,8 @@ const OFFSET_TIME_CONSTANT_MS = 60;
 
 export function createArFrameStore() {
   const store = createStore(() => EMPTY_FRAME);
-  let layout = null;
+  let previousLayout = null;
+  let labels = [];
   let area = null;
   // Added to the pose's heading: the compass correction, or the whole heading without the camera.
   let offsetDegrees = 0;
@@ -21,12 +22,14 @@ export function createArFrameStore() {
 
     /** `scene` is `{ places, position, area }`. */
     updateLayout(scene) {
-      layout = layOutLabels({ ...scene, previousLayout: layout });
+      previousLayout = layOutLabels({ ...scene, previousLayout });
+      labels = previousLayout.labels;
       area = scene.area;
     },
 
-    clearLayout() {
-      layout = null;
+    /** Makes the next layout ignore the current rows. */
+    resetRows() {
+      previousLayout = null;
     },
 
     /** Turns smoothly. Clockwise is positive. */
@@ -40,7 +43,7 @@ export function createArFrameStore() {
     },
 
     advanceFrame(pose, elapsedMs) {
-      if (!layout) {
+      if (!area) {
         return;
       }
       const weight = 1 - Math.exp(-elapsedMs / OFFSET_TIME_CONSTANT_MS);
@@ -49,7 +52,7 @@ export function createArFrameStore() {
       store.setState((previousFrame) =>
         computeFrame({
           pose: { ...pose, heading },
-          labels: layout.labels,
+          labels,
           area,
           previousFrame,
           elapsedMs,

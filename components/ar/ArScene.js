@@ -54,12 +54,14 @@ export default function ArScene({
     return createLabelArea({ view, bounds, systemFontScale: fontScale });
   }, [size, bounds, fontScale, isCameraMode]);
 
+  // New filters start a new layout, so that the remaining labels move to the lowest rows.
+  useEffect(() => frameStore.resetRows(), [frameStore, filters, isCameraMode]);
   useEffect(() => {
     if (area) {
       frameStore.updateLayout({ places, position, area });
     }
-  }, [frameStore, places, position, area, filters]);
-  useInitialHeading({ frameStore, places, isCameraMode });
+  }, [frameStore, places, position, area]);
+  useInitialHeading({ frameStore, places, isCameraMode, isLocating });
 
   const handleTurn = useCallback(
     (degrees) => {
@@ -75,7 +77,6 @@ export default function ArScene({
   });
 
   function handleFiltersChange(changes) {
-    frameStore.clearLayout();
     setFilters({ ...filters, ...changes });
   }
 

@@ -8,7 +8,8 @@ import {
   RADIANS_PER_DEGREE,
 } from "../geo.js";
 
-const MIN_HERE_RADIUS_METERS = 5;
+// A shorter distance would be shown as "0.00 mi".
+const MIN_HERE_RADIUS_METERS = 9;
 // An approximate fix can be wrong by kilometers, and "Right here" would then be false.
 const MAX_HERE_RADIUS_METERS = 100;
 

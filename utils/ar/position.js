@@ -3,7 +3,7 @@
 import { SECOND_MS } from "../../constants/time.js";
 import { getDistanceMeters } from "../geo.js";
 
-export const MAX_FIX_AGE_MS = 30 * SECOND_MS;
+const MAX_FIX_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_GOOD_ACCURACY_METERS = 30;
 const MAX_WALKING_METERS_PER_SECOND = 2;
 
@@ -11,13 +11,13 @@ const MAX_WALKING_METERS_PER_SECOND = 2;
  * A watch may start with a cached fix. `previousFix` is the one that the same watch delivered before:
  * a steady sequence is current even if the phone's clock disagrees with the satellites'.
  */
-export function isFixCurrent(fix, previousFix, nowMs) {
+export function isFixCurrent({ fix, previousFix, nowMs, maxAgeMs }) {
   const intervalMs = previousFix
     ? fix.timestampMs - previousFix.timestampMs
     : 0;
   return (
-    nowMs - fix.timestampMs <= MAX_FIX_AGE_MS ||
-    (intervalMs > 0 && intervalMs <= MAX_FIX_AGE_MS)
+    nowMs - fix.timestampMs <= maxAgeMs ||
+    (intervalMs > 0 && intervalMs <= MAX_FIX_INTERVAL_MS)
   );
 }
 
