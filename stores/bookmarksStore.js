@@ -5,7 +5,7 @@ import {
   applyBookmarkChanges,
   BOOKMARK_LIMIT_MESSAGE,
   BOOKMARK_TARGET_TYPES,
-  hasBookmark,
+  findBookmark,
 } from "../utils/bookmarkChanges.js";
 import { enqueueEntry, getPendingPayloads } from "./outboxStore.js";
 import { createPersistedStore } from "./persistedStore.js";
@@ -37,27 +37,36 @@ function saveChanges(changes) {
   }));
 }
 
-export function addBookmark(bookmark) {
+export function addBookmark({
+  targetType,
+  targetId,
+  name,
+  createdAt = new Date().toISOString(),
+}) {
   if (
     useBookmarksStore.getState().bookmarks.length >= MAX_BOOKMARKS_PER_ACCOUNT
   ) {
     showSnackbar(BOOKMARK_LIMIT_MESSAGE);
     return;
   }
-  saveChanges({ add: [bookmark] });
+  saveChanges({ add: [{ targetType, targetId, name, createdAt }] });
 }
 
 export function removeBookmark({ targetType, targetId }) {
   saveChanges({ remove: [{ targetType, targetId }] });
 }
 
-export function toggleBookmark({ targetType, targetId, name }) {
-  const target = { targetType, targetId };
-  if (hasBookmark(useBookmarksStore.getState().bookmarks, target)) {
-    removeBookmark(target);
-  } else {
-    addBookmark({ ...target, name, createdAt: new Date().toISOString() });
+/** Undo restores the bookmark with its original date. */
+export function removeBookmarkWithUndo(target) {
+  const bookmark = findBookmark(useBookmarksStore.getState().bookmarks, target);
+  if (!bookmark) {
+    return;
   }
+  removeBookmark(bookmark);
+  showSnackbar(`Removed ${target.name ?? "the bookmark"}.`, {
+    label: "Undo",
+    onPress: () => addBookmark(bookmark),
+  });
 }
 
 /** Queues every bookmark on the device as an addition, which merges it into the account. */

@@ -3,6 +3,7 @@
 import { randomUUID } from "expo-crypto";
 
 import { OUTBOX_ENTRY_TYPES } from "../utils/outbox.js";
+import { unionById } from "../utils/unionById.js";
 import { createPersistedStore } from "./persistedStore.js";
 
 export const useOutboxStore = createPersistedStore({
@@ -14,7 +15,7 @@ export const useOutboxStore = createPersistedStore({
         id && payload && OUTBOX_ENTRY_TYPES.includes(type),
     ),
   merge: (storedState, { entries = [] }) => ({
-    entries: [...storedState.entries, ...entries],
+    entries: unionById(storedState.entries, entries),
   }),
 });
 

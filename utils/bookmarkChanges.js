@@ -12,12 +12,16 @@ export function getBookmarkKey({ targetType, targetId }) {
   return `${targetType}:${targetId}`;
 }
 
-const getKeySet = memoizeByIdentity(
-  (bookmarks) => new Set(bookmarks.map(getBookmarkKey)),
-);
+function indexByKey(bookmarks) {
+  return new Map(
+    bookmarks.map((bookmark) => [getBookmarkKey(bookmark), bookmark]),
+  );
+}
 
-export function hasBookmark(bookmarks, target) {
-  return getKeySet(bookmarks).has(getBookmarkKey(target));
+const getCachedIndex = memoizeByIdentity(indexByKey);
+
+export function findBookmark(bookmarks, target) {
+  return getCachedIndex(bookmarks).get(getBookmarkKey(target));
 }
 
 function mergeDuplicates(first, second) {
@@ -31,9 +35,7 @@ function mergeDuplicates(first, second) {
 
 /** Applies each `{ add?, remove? }` in order, removals first. A duplicate keeps its earliest date and latest name. */
 export function applyBookmarkChanges(bookmarks, ...changeSets) {
-  const bookmarkByKey = new Map(
-    bookmarks.map((bookmark) => [getBookmarkKey(bookmark), bookmark]),
-  );
+  const bookmarkByKey = indexByKey(bookmarks);
   for (const { add = [], remove = [] } of changeSets) {
     for (const target of remove) {
       bookmarkByKey.delete(getBookmarkKey(target));

@@ -1,11 +1,11 @@
 // The heart that saves or removes a listing or event.
 
-import {
-  toggleBookmark,
-  useBookmarksStore,
-} from "../../stores/bookmarksStore.js";
+import { useContext } from "react";
+
+import { BookmarkRemovalContext } from "../../context/BookmarkRemovalContext.js";
+import { addBookmark, useBookmarksStore } from "../../stores/bookmarksStore.js";
 import { palette } from "../../theme/palette.js";
-import { hasBookmark } from "../../utils/bookmarkChanges.js";
+import { findBookmark } from "../../utils/bookmarkChanges.js";
 import IconButton from "../common/IconButton.js";
 
 export default function BookmarkButton({
@@ -14,8 +14,10 @@ export default function BookmarkButton({
   name,
   ...buttonProps
 }) {
-  const isSaved = useBookmarksStore(({ bookmarks }) =>
-    hasBookmark(bookmarks, { targetType, targetId }),
+  const target = { targetType, targetId, name };
+  const removeBookmark = useContext(BookmarkRemovalContext);
+  const isSaved = useBookmarksStore(
+    ({ bookmarks }) => findBookmark(bookmarks, target) !== undefined,
   );
   return (
     <IconButton
@@ -24,7 +26,7 @@ export default function BookmarkButton({
       label={`Save ${name}`}
       icon={isSaved ? "heart" : "heart-outline"}
       color={isSaved ? palette.danger : palette.muted}
-      onPress={() => toggleBookmark({ targetType, targetId, name })}
+      onPress={() => (isSaved ? removeBookmark(target) : addBookmark(target))}
       {...buttonProps}
     />
   );
