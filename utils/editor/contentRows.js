@@ -1,0 +1,74 @@
+// Builds and filters the rows of the editor's content list.
+
+import { hasEventEnded } from "../visibility.js";
+import { describeStreetImage } from "../streetImageText.js";
+import { foldText } from "../text.js";
+
+// Compares code units: ISO instants sort that way, and a collator is too slow on Hermes for thousands of rows.
+function compareText(first, second) {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}
+
+export function getEntryTitle(kind, entry) {
+  return kind === "street-images"
+    ? describeStreetImage(entry)
+    : (entry.name ?? entry.title);
+}
+
+/**
+ * Returns one `{ kind, entry, title, listing, searchText }` per entry, last edited first, then by title.
+ * `listing` is the listing of a deal or the venue of an event.
+ */
+export function buildContentRows(entriesByKind) {
+  const listingsById = new Map(
+    entriesByKind.listings.map((listing) => [listing.id, listing]),
+  );
+  const rows = Object.entries(entriesByKind).flatMap(([kind, entries]) =>
+    entries.map((entry) => {
+      const title = getEntryTitle(kind, entry);
+      const listing = listingsById.get(entry.listingId ?? entry.venueListingId);
+      const relatedName = listing?.name ?? entry.credit ?? "";
+      const searchText = foldText(`${title} ${relatedName}`);
+      return { kind, entry, title, listing, searchText };
+    }),
+  );
+  return rows.sort(
+    (first, second) =>
+      compareText(second.entry.updatedAt, first.entry.updatedAt) ||
+      compareText(first.searchText, second.searchText),
+  );
+}
+
+/** Keeps the rows that contain every word of `query`. A null `kind` or `status` matches all. */
+export function filterContentRows(rows, { kind, status, query = "" }) {
+  const words = foldText(query).split(" ").filter(Boolean);
+  return rows.filter(
+    (row) =>
+      (!kind || row.kind === kind) &&
+      (!status || row.entry.status === status) &&
+      words.every((word) => row.searchText.includes(word)),
+  );
+}
+
+/** Returns why visitors do not see a published entry, or null. `cityDate` is the city's date at `nowMs`. */
+export function getVisibilityHint({ kind, entry, listing }, nowMs, cityDate) {
+  if (entry.status !== "published") {
+    return null;
+  }
+  if (kind === "events") {
+    return hasEventEnded(entry, nowMs) ? "Not showing: ended" : null;
+  }
+  if (kind !== "deals") {
+    return null;
+  }
+  if (entry.validTo < cityDate) {
+    return "Not showing: ended";
+  }
+  if (listing && listing.status !== "published") {
+    return "Not showing: listing hidden";
+  }
+  return cityDate < entry.validFrom ? "Not showing: not started" : null;
+}

@@ -1,0 +1,21 @@
+// Converts a map pin to and from the text of the latitude and longitude inputs.
+
+import { LATITUDE_SCHEMA, LONGITUDE_SCHEMA } from "../fieldSchemas.js";
+
+// About 10 cm.
+const COORDINATE_DECIMALS = 6;
+
+function formatCoordinate(degrees) {
+  return String(Number(degrees.toFixed(COORDINATE_DECIMALS)));
+}
+
+export function formatPin({ lat, lng }) {
+  return { lat: formatCoordinate(lat), lng: formatCoordinate(lng) };
+}
+
+/** Returns `{ lat, lng }` as numbers, or null unless both texts are valid. */
+export function parsePin(texts) {
+  const lat = LATITUDE_SCHEMA.safeParse(texts.lat);
+  const lng = LONGITUDE_SCHEMA.safeParse(texts.lng);
+  return lat.success && lng.success ? { lat: lat.data, lng: lng.data } : null;
+}
