@@ -1,0 +1,5 @@
+// Provides `{ definition, entry, confirm, scrollToView }` to the fields of an entry form.
+
+import { createContext } from "react";
+
+export const EntryFormContext = createContext(null);

@@ -1,0 +1,25 @@
+// Drives a ConfirmSheet from async code.
+
+import { useState } from "react";
+
+/** `confirm(props)` opens the sheet and resolves to the answer. Spread `sheetProps` on one ConfirmSheet. */
+export function useConfirmation() {
+  const [request, setRequest] = useState(null);
+
+  function confirm(props) {
+    return new Promise((resolve) => setRequest({ props, resolve }));
+  }
+
+  function resolveRequest(isConfirmed) {
+    setRequest(null);
+    request.resolve(isConfirmed);
+  }
+
+  const sheetProps = {
+    ...request?.props,
+    isVisible: request !== null,
+    onConfirm: () => resolveRequest(true),
+    onCancel: () => resolveRequest(false),
+  };
+  return { confirm, sheetProps };
+}

@@ -1,0 +1,84 @@
+// The editor's cached lists, and the writes that keep them and the visitor's guide current.
+
+import { EDITOR_KIND_KEYS } from "../constants/editor.js";
+import { MINUTE_MS } from "../constants/time.js";
+import {
+  fetchEntries,
+  sendDeletion,
+  sendEntry,
+  sendStatusChange,
+} from "../services/editorApi.js";
+import { syncGuide } from "./guideStore.js";
+import { queryClient } from "./queryClient.js";
+
+// Bounds the reply, which returns every changed entry.
+const STATUS_BATCH_SIZE = 500;
+
+export const EDITOR_LISTS_KEY = ["editorEntries"];
+
+/** Returns the React Query options for the entries of `kind` in every status. */
+export function getListQueryOptions(kind) {
+  return {
+    queryKey: [...EDITOR_LISTS_KEY, kind],
+    queryFn: ({ signal }) => fetchEntries(kind, signal),
+    staleTime: MINUTE_MS,
+    // A deep comparison of thousands of entries costs more than rendering the visible rows.
+    structuralSharing: false,
+  };
+}
+
+/** Bypasses the cache, and updates it. */
+export function reloadEntries(kind) {
+  return queryClient.fetchQuery({ ...getListQueryOptions(kind), staleTime: 0 });
+}
+
+/** Applies a completed write to the cached list, so that the list need not be downloaded again. */
+export async function applyWrite(kind, { savedEntries = [], deletedId }) {
+  const { queryKey } = getListQueryOptions(kind);
+  // A download in flight may predate the write, so it is restarted.
+  const wasFetching = queryClient.isFetching({ queryKey }) > 0;
+  await queryClient.cancelQueries({ queryKey });
+  const staleIds = new Set([deletedId, ...savedEntries.map(({ id }) => id)]);
+  queryClient.setQueryData(queryKey, (entries) =>
+    entries?.filter(({ id }) => !staleIds.has(id)).concat(savedEntries),
+  );
+  if (wasFetching) {
+    queryClient.invalidateQueries({ queryKey });
+  }
+  syncGuide({ isFullSync: false });
+}
+
+export async function saveEntry(kind, entry) {
+  await applyWrite(kind, { savedEntries: [await sendEntry(kind, entry)] });
+}
+
+export async function deleteEntry(kind, id) {
+  await sendDeletion(kind, id);
+  await applyWrite(kind, { deletedId: id });
+  if (kind === "listings") {
+    for (const dependentKind of ["deals", "events"]) {
+      const { queryKey } = getListQueryOptions(dependentKind);
+      queryClient.invalidateQueries({ queryKey });
+    }
+  }
+}
+
+/**
+ * Sets `status` on the entries of content `rows` and returns the refused ones as `[{ id, message }]`.
+ * Listings are sent before deals, because a deal can be published only after its listing.
+ */
+export async function changeStatuses(rows, status) {
+  const allFailures = [];
+  for (const kind of EDITOR_KIND_KEYS) {
+    const ids = rows
+      .filter((row) => row.kind === kind)
+      .map((row) => row.entry.id);
+    for (let start = 0; start < ids.length; start += STATUS_BATCH_SIZE) {
+      const batch = ids.slice(start, start + STATUS_BATCH_SIZE);
+      const { items, failures } = await sendStatusChange(kind, batch, status);
+      await applyWrite(kind, { savedEntries: items });
+      allFailures.push(...failures);
+    }
+  }
+  return allFailures;
+}
