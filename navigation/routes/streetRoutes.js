@@ -1,1 +1,14 @@
-export const STREET_ROUTES = [];
+// Street View and the editor's form for street images.
+
+import { createLazyScreen } from "../createLazyScreen.js";
+
+export const STREET_ROUTES = [
+  {
+    name: "Street",
+    path: "street/:listingId",
+    component: createLazyScreen(
+      () => import("../../screens/street/StreetScreen.js"),
+    ),
+    options: { title: "Street View" },
+  },
+];

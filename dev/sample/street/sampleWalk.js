@@ -13,7 +13,7 @@ import { SHOPFRONT_LISTINGS } from "../listings/shopfronts.js";
 export const SCENE_BEARING_DEGREES = 312;
 export const PANORAMA_WIDTH_PIXELS = 5120;
 export const CAMERA_HEIGHT_METERS = 2.2;
-export const SAMPLE_CREDIT = "Illustration by Paseo, not a photo";
+export const SAMPLE_CREDIT = "Illustration by Paseo";
 
 // One per storefront, so that a pixel identifies its sign.
 const SIGN_COLORS = [

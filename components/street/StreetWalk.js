@@ -1,0 +1,178 @@
+// Street View for one listing: the viewer, with its controls around it.
+
+import { useIsFocused } from "@react-navigation/native";
+import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createStore } from "zustand";
+
+import { useListings } from "../../hooks/useGuide.js";
+import { useMotionLook } from "../../hooks/useMotionLook.js";
+import { useStreetWalk } from "../../hooks/useStreetWalk.js";
+import { useSettingsStore } from "../../stores/settingsStore.js";
+import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens.js";
+import { getBearingDegrees, getDistanceMeters } from "../../utils/geo.js";
+import { INSET_SIZE } from "../../utils/streetInset.js";
+import {
+  layOutArrows,
+  listMarkedPlaces,
+  listSteps,
+} from "../../utils/streetWalk.js";
+import { formatDistance } from "../../utils/units.js";
+import LookControls from "./LookControls.js";
+import StreetFooter from "./StreetFooter.js";
+import StreetHeader from "./StreetHeader.js";
+import StreetInset from "./StreetInset.js";
+import StreetStatus from "./StreetStatus.js";
+import StreetViewer from "./StreetViewer.js";
+
+const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.md;
+
+function getNotice(walk, motion) {
+  if (walk.hasFailedStep) {
+    const action = { label: "Try again", onPress: walk.retryLoading };
+    return { message: "You're offline", icon: "cloud-offline-outline", action };
+  }
+  if (motion.failureMessage) {
+    return {
+      message: motion.failureMessage,
+      action: { label: "OK", onPress: motion.stopMotion },
+    };
+  }
+  const hint = walk.images.length > 1 ? " Tap the map to move." : "";
+  if (walk.isPlain) {
+    return {
+      message: `This device shows still pictures only.${hint}`,
+      tone: "accent",
+    };
+  }
+  if (walk.image.heading === null) {
+    return {
+      message: `We don't know which way this picture faces.${hint}`,
+      tone: "accent",
+    };
+  }
+  return null;
+}
+
+export default function StreetWalk({ listing, firstSet, onOpenListing }) {
+  const walk = useStreetWalk(firstSet);
+  const { image, images, pendingImage, isPlain } = walk;
+  const listings = useListings();
+  const units = useSettingsStore((state) => state.units);
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const viewerRef = useRef(null);
+  const [viewStore] = useState(() => createStore(() => ({ cone: null })));
+  const [savedView, setSavedView] = useState(null);
+
+  // On phones a method exists only once the WebView has registered it.
+  const faceDirection = (direction) =>
+    viewerRef.current?.faceDirection?.(direction);
+  const hasDirection = !isPlain && image.heading !== null;
+  const motion = useMotionLook({
+    isAvailable: hasDirection && image.kind === "panorama",
+    location: listing,
+    onDirection: faceDirection,
+  });
+  const steps = listSteps(image, images);
+  const requestedImage = pendingImage ?? image;
+
+  function handleOpenListing(id) {
+    setSavedView({ imageId: image.id, ...viewStore.getState().cone });
+    onOpenListing(id);
+  }
+
+  function handleTitlePress() {
+    motion.stopMotion();
+    faceDirection({ heading: getBearingDegrees(image, listing), pitch: 0 });
+  }
+
+  function handlePan(offset) {
+    motion.stopMotion();
+    viewerRef.current?.panView?.(offset);
+  }
+
+  return (
+    <View style={styles.page}>
+      <View style={styles.page}>
+        {/* A covered screen releases its viewer, so the stack never holds more than one. */}
+        {isFocused && walk.status !== "failed" && (
+          <StreetViewer
+            ref={viewerRef}
+            image={requestedImage}
+            isPlain={isPlain}
+            defaultHeading={
+              savedView?.imageId === requestedImage.id
+                ? savedView.heading
+                : getBearingDegrees(requestedImage, listing)
+            }
+            preloadUrls={steps.map((step) => step.image.previewUrl)}
+            overlay={{
+              imageId: image.id,
+              places: listMarkedPlaces(image, listings, listing.id),
+              arrows: layOutArrows(steps),
+              units,
+              insets: {
+                top: insets.top + HEADER_HEIGHT,
+                bottom: INSET_SIZE + spacing.md,
+              },
+            }}
+            hasKeyboardControl
+            onImageResult={walk.handleImageResult}
+            onViewConeChange={(cone) => viewStore.setState({ cone })}
+            onManualTurn={motion.stopMotion}
+            onStep={walk.stepToImage}
+            onOpenListing={handleOpenListing}
+          />
+        )}
+        {walk.status === "shown" && (
+          <>
+            <StreetHeader
+              title={`${listing.name} · ${formatDistance(getDistanceMeters(image, listing), units)}`}
+              titleHint={hasDirection ? "Turn to face it" : "Open its page"}
+              motion={motion}
+              notice={getNotice(walk, motion)}
+              onTitlePress={
+                hasDirection
+                  ? handleTitlePress
+                  : () => onOpenListing(listing.id)
+              }
+            />
+            <StreetInset
+              image={image}
+              images={images}
+              listing={listing}
+              viewStore={viewStore}
+              onJump={walk.stepToImage}
+            />
+            {!isPlain && (
+              <LookControls
+                onPan={handlePan}
+                onZoom={(stepCount) => viewerRef.current?.zoomView?.(stepCount)}
+              />
+            )}
+          </>
+        )}
+      </View>
+      <StreetFooter
+        image={image}
+        steps={walk.status === "shown" ? steps : []}
+        isStepping={Boolean(pendingImage)}
+        onStep={walk.stepToImage}
+      />
+      {walk.status !== "shown" && (
+        <View style={StyleSheet.absoluteFill}>
+          <StreetStatus
+            hasFailed={walk.status === "failed"}
+            onRetry={walk.retryLoading}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});

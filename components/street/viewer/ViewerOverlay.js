@@ -1,0 +1,71 @@
+// The markers and step arrows. They follow the camera on every frame.
+
+import { useEffect, useMemo, useState } from "react";
+import { createStore } from "zustand";
+import { shallow } from "zustand/shallow";
+
+import useAnimationFrames from "../../../hooks/useAnimationFrames.js";
+import { useSettingsStore } from "../../../stores/settingsStore.js";
+import { palette } from "../../../theme/palette.js";
+import { EMPTY_FRAME } from "../../../utils/ar/labelFrame.js";
+import {
+  computeMarkerFrame,
+  layOutMarkers,
+} from "../../../utils/streetMarkers.js";
+import LabelLayer from "../../ar/LabelLayer.js";
+import StepArrows, { RING_HEIGHT } from "./StepArrows.js";
+
+/** `overlay` is `{ places, arrows, units, insets }`; `insets` is the space that the app's controls cover. */
+export default function ViewerOverlay({
+  overlay,
+  getCamera,
+  onStep,
+  onOpenListing,
+}) {
+  const { places, arrows, units, insets } = overlay;
+  const [frameStore] = useState(() =>
+    createStore(() => ({ ...EMPTY_FRAME, heading: 0, roll: 0 })),
+  );
+  const [lens, setLens] = useState(null);
+  const bottom = insets.bottom + (arrows.length > 0 ? RING_HEIGHT : 0);
+  const layout = useMemo(
+    () => lens && layOutMarkers(places, lens, { top: insets.top, bottom }),
+    [places, lens, insets.top, bottom],
+  );
+
+  // A WebView has its own copy of the store that labels read.
+  useEffect(() => useSettingsStore.setState({ units }), [units]);
+
+  useAnimationFrames(true, (elapsedMs) => {
+    const camera = getCamera();
+    if (camera && layout) {
+      frameStore.setState(
+        computeMarkerFrame(layout, camera, frameStore.getState(), elapsedMs),
+      );
+    } else if (camera) {
+      frameStore.setState({ heading: camera.heading });
+    }
+    if (!shallow(camera?.lens, lens)) {
+      setLens(camera?.lens);
+    }
+  });
+
+  return (
+    layout && (
+      <div className="street-layer street-overlay">
+        <LabelLayer
+          frameStore={frameStore}
+          area={layout.area}
+          stemColor={palette.card}
+          onOpenListing={({ id }) => onOpenListing(id)}
+        />
+        <StepArrows
+          arrows={arrows}
+          frameStore={frameStore}
+          bottom={insets.bottom}
+          onStep={onStep}
+        />
+      </div>
+    )
+  );
+}

@@ -1,0 +1,124 @@
+"use dom";
+
+// The street viewer: a WebView on phones and plain DOM in a browser.
+// On phones every prop is JSON and has a new identity after each render of the parent.
+
+import "@photo-sphere-viewer/core/index.css";
+import "./viewer.css";
+
+import { useFonts } from "expo-font";
+import { useDOMImperativeHandle } from "expo/dom";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { fontAssets } from "../../../theme/fontAssets.js";
+import ViewerOverlay from "./ViewerOverlay.js";
+import { createViewerController } from "./viewerController.js";
+import { listenForViewerKeys } from "./viewerKeys.js";
+
+const CONE_REPORT_INTERVAL_MS = 50;
+
+/**
+ * Shows `image` and reports the outcome with `onImageResult(imageId, result)`.
+ * `overlay` is drawn while its `imageId` is on screen. `ref` has `panView`, `zoomView` and `faceDirection`.
+ */
+export default function ViewerPage({
+  ref,
+  image,
+  defaultHeading,
+  preloadUrls = [],
+  overlay,
+  hasKeyboardControl,
+  onReady,
+  onImageResult,
+  onViewConeChange,
+  onManualTurn,
+  onStep,
+  onOpenListing,
+}) {
+  const containerRef = useRef(null);
+  const controllerRef = useRef(null);
+  const [shownImageId, setShownImageId] = useState(null);
+  // A WebView has none of the app's fonts.
+  useFonts(fontAssets);
+
+  const reportReady = useEffectEvent(onReady);
+  const reportViewCone = useEffectEvent(onViewConeChange);
+  useEffect(() => {
+    const controller = createViewerController(containerRef.current);
+    controllerRef.current = controller;
+    reportReady();
+    let reportedJson = "null";
+    const intervalId = setInterval(() => {
+      const cone = controller.getViewCone();
+      if (JSON.stringify(cone) !== reportedJson) {
+        reportedJson = JSON.stringify(cone);
+        reportViewCone(cone);
+      }
+    }, CONE_REPORT_INTERVAL_MS);
+    return () => {
+      clearInterval(intervalId);
+      controller.destroy();
+    };
+  }, []);
+
+  const requestImage = useEffectEvent(async () => {
+    const result = await controllerRef.current.requestImage(
+      image,
+      defaultHeading,
+    );
+    if (result === "shown") {
+      setShownImageId(image.id);
+    }
+    if (result !== "superseded") {
+      onImageResult(image.id, result);
+    }
+  });
+  useEffect(() => {
+    requestImage();
+  }, [image.id, image.heading]);
+
+  const preloadJson = JSON.stringify(shownImageId ? preloadUrls : []);
+  useEffect(() => {
+    controllerRef.current.preloadPreviews(JSON.parse(preloadJson));
+  }, [preloadJson]);
+
+  useEffect(
+    () =>
+      hasKeyboardControl
+        ? listenForViewerKeys(() => controllerRef.current.getRenderer())
+        : undefined,
+    [hasKeyboardControl],
+  );
+
+  useDOMImperativeHandle(
+    ref,
+    () => ({
+      panView: (offset) => controllerRef.current.getRenderer()?.panView(offset),
+      zoomView: (stepCount) =>
+        controllerRef.current.getRenderer()?.zoomView(stepCount),
+      faceDirection: (direction) =>
+        controllerRef.current.getRenderer()?.faceDirection(direction),
+    }),
+    [],
+  );
+
+  return (
+    <div className="street-layer">
+      <div
+        ref={containerRef}
+        className="street-layer"
+        role="img"
+        aria-label="Street-level picture"
+        onPointerDown={() => onManualTurn?.()}
+      />
+      {overlay.imageId === shownImageId && (
+        <ViewerOverlay
+          overlay={overlay}
+          getCamera={() => controllerRef.current.getCamera()}
+          onStep={onStep}
+          onOpenListing={onOpenListing}
+        />
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,32 @@
+// Downloads previews before they are shown, so that a failed download never disturbs the current view.
+
+import { SECOND_MS } from "../../../constants/time.js";
+
+const DOWNLOAD_TIMEOUT_MS = 15 * SECOND_MS;
+const MAX_PREVIEW_COUNT = 32;
+
+async function downloadPreview(url) {
+  const response = await fetch(url, {
+    signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
+  });
+  const blob = await response.blob();
+  // Rejects an error body or a captive portal's page.
+  (await createImageBitmap(blob)).close();
+  return blob;
+}
+
+/** Returns `loadPreview(url)`, which resolves to a Blob. A failure is not cached. */
+export function createPreviewLoader() {
+  const downloadByUrl = new Map();
+  return function loadPreview(url) {
+    if (!downloadByUrl.has(url)) {
+      const download = downloadPreview(url);
+      download.catch(() => downloadByUrl.delete(url));
+      downloadByUrl.set(url, download);
+    }
+    if (downloadByUrl.size > MAX_PREVIEW_COUNT) {
+      downloadByUrl.delete(downloadByUrl.keys().next().value);
+    }
+    return downloadByUrl.get(url);
+  };
+}

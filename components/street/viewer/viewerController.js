@@ -1,0 +1,145 @@
+// Loads street images and hands each to the renderer for its kind, keeping the direction of view.
+
+import { getSpannedDegrees } from "../../../utils/ar/projection.js";
+import { normalizeDegrees } from "../../../utils/geo.js";
+import { createFlatRenderer } from "./flatRenderer.js";
+import { createPanoramaRenderer } from "./panoramaRenderer.js";
+import { createPreviewLoader } from "./previewLoader.js";
+
+const RENDERER_FACTORIES = {
+  panorama: createPanoramaRenderer,
+  flat: createFlatRenderer,
+};
+
+function isWebGlAvailable() {
+  return Boolean(document.createElement("canvas").getContext("webgl2"));
+}
+
+export function createViewerController(container) {
+  const loadPreview = createPreviewLoader();
+  // One renderer per kind lasts the whole walk: Safari crashes after many WebGL contexts.
+  const layerByKind = new Map();
+  let current = null;
+  let requestedImage = null;
+  let displayQueue = Promise.resolve();
+
+  function showLayer(kind) {
+    if (!layerByKind.has(kind)) {
+      const element = container.appendChild(document.createElement("div"));
+      element.className = "street-layer";
+      layerByKind.set(kind, {
+        element,
+        renderer: RENDERER_FACTORIES[kind](element),
+      });
+    }
+    layerByKind.forEach(({ element }, layerKind) => {
+      element.style.visibility = layerKind === kind ? "" : "hidden";
+    });
+    return layerByKind.get(kind).renderer;
+  }
+
+  /** Returns the pinhole model of the view, or null when the image has no heading. */
+  function getCamera() {
+    if (!current || current.image.heading === null) {
+      return null;
+    }
+    const { heading, pitch, ...lens } = current.renderer.getCamera();
+    return {
+      heading,
+      pitch,
+      lens: {
+        ...lens,
+        width: container.clientWidth,
+        height: container.clientHeight,
+      },
+    };
+  }
+
+  /** Returns `{ heading, spanDegrees }` of what is on screen, or null when the image has no heading. */
+  function getViewCone() {
+    const camera = getCamera();
+    if (!camera) {
+      return null;
+    }
+    const { heading, lens } = camera;
+    return {
+      heading: normalizeDegrees(
+        heading - getSpannedDegrees(lens.offsetX, lens),
+      ),
+      spanDegrees:
+        2 *
+        getSpannedDegrees(Math.min(lens.width, lens.pictureWidth) / 2, lens),
+    };
+  }
+
+  async function displayImage(image, preview, defaultHeading) {
+    const previous = current;
+    const isSameFrame =
+      previous?.image.kind === image.kind &&
+      (previous.image.heading === null) === (image.heading === null);
+    const heading =
+      image.heading === null ? 0 : (getViewCone()?.heading ?? defaultHeading);
+    const previewUrl = URL.createObjectURL(preview);
+    const renderer = showLayer(image.kind);
+    await renderer.showImage(image, previewUrl, {
+      direction: isSameFrame ? null : { heading, pitch: 0 },
+      shouldFade: isSameFrame,
+    });
+    current = { image, renderer, previewUrl };
+    URL.revokeObjectURL(previous?.previewUrl);
+  }
+
+  async function applyRequest(image, preview, defaultHeading) {
+    if (image !== requestedImage) {
+      return "superseded";
+    }
+    if (image.id === current?.image.id) {
+      current.renderer.updateHeading(image);
+      current.image = image;
+      return "shown";
+    }
+    if (!preview) {
+      return "failed";
+    }
+    if (
+      image.kind === "panorama" &&
+      !layerByKind.has(image.kind) &&
+      !isWebGlAvailable()
+    ) {
+      return "unsupported";
+    }
+    await displayImage(image, preview, defaultHeading);
+    return "shown";
+  }
+
+  return {
+    getCamera,
+    getViewCone,
+    getRenderer: () => current?.renderer,
+    preloadPreviews: (urls) => urls.forEach(loadPreview),
+
+    /**
+     * Resolves to "shown", "failed" (the current view stays), "unsupported" or "superseded".
+     * `defaultHeading` applies when there is no known direction of view to keep.
+     */
+    async requestImage(image, defaultHeading) {
+      requestedImage = image;
+      const preview = await loadPreview(image.previewUrl).catch(() => null);
+      // A fade is never interrupted, so `current` is always what the renderer shows.
+      displayQueue = displayQueue
+        .then(() => applyRequest(image, preview, defaultHeading))
+        .catch(() => "unsupported");
+      return displayQueue;
+    },
+
+    async destroy() {
+      requestedImage = null;
+      await displayQueue;
+      for (const { element, renderer } of layerByKind.values()) {
+        renderer.destroy();
+        element.remove();
+      }
+      URL.revokeObjectURL(current?.previewUrl);
+    },
+  };
+}

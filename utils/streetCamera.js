@@ -1,0 +1,62 @@
+// Keeps the viewer's camera inside the picture. Angles are degrees and lengths are screen points.
+
+import { getTurnDegrees, normalizeDegrees } from "./geo.js";
+
+const MAX_PITCH_DEGREES = 85;
+const MAX_FLAT_ZOOM = 6;
+
+/** Returns the midpoint when `min` exceeds `max`. */
+function clamp(value, min, max) {
+  return min > max ? (min + max) / 2 : Math.min(Math.max(value, min), max);
+}
+
+/** Returns the direction nearest to `{ heading, pitch }` in which `fieldOfView` shows no cropped area. */
+export function clampDirection({ heading, pitch }, fieldOfView, image) {
+  const { horizontalDegrees, topDegrees, bottomDegrees } = image.geometry;
+  const getPitchLimit = (edgeDegrees) =>
+    edgeDegrees >= MAX_PITCH_DEGREES
+      ? MAX_PITCH_DEGREES
+      : edgeDegrees - fieldOfView.vertical / 2;
+  const maxTurn =
+    horizontalDegrees >= 359
+      ? 180
+      : (horizontalDegrees - fieldOfView.horizontal) / 2;
+  const centerHeading = image.heading ?? 0;
+  const turn = clamp(getTurnDegrees(centerHeading, heading), -maxTurn, maxTurn);
+  return {
+    heading: normalizeDegrees(centerHeading + turn),
+    pitch: clamp(
+      pitch,
+      -getPitchLimit(-bottomDegrees),
+      getPitchLimit(topDegrees),
+    ),
+  };
+}
+
+/**
+ * Applies a gesture to a flat photo. `x`, `y` and `gesture.focus` are measured from the viewport's center,
+ * and `zoom` 1 shows the whole photo. Returns `{ zoom, x, y, width, height }`.
+ */
+export function transformFlatPhoto({ zoom, x, y }, gesture, photo, viewport) {
+  const { scale = 1, focus = { x: 0, y: 0 }, deltaX = 0, deltaY = 0 } = gesture;
+  const nextZoom = clamp(zoom * scale, 1, MAX_FLAT_ZOOM);
+  const fitScale = Math.min(
+    viewport.width / photo.width,
+    viewport.height / photo.height,
+  );
+  const width = photo.width * fitScale * nextZoom;
+  const height = photo.height * fitScale * nextZoom;
+  const getOffset = (offset, focusOffset, delta, overflow) =>
+    clamp(
+      focusOffset + ((offset - focusOffset) * nextZoom) / zoom + delta,
+      -overflow / 2,
+      overflow / 2,
+    );
+  return {
+    zoom: nextZoom,
+    x: getOffset(x, focus.x, deltaX, width - viewport.width),
+    y: getOffset(y, focus.y, deltaY, height - viewport.height),
+    width,
+    height,
+  };
+}
