@@ -10,6 +10,7 @@ import { parseOptions, USAGE } from "./launcher/options.js";
 import { StartupError } from "./launcher/startupError.js";
 import { openMemoryStorage, openPostgresStorage } from "./launcher/storage.js";
 import { loadSampleGuide } from "./sample/loadSampleGuide.js";
+import { loadSampleStreet } from "./sample/street/loadSampleStreet.js";
 
 const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 
@@ -30,7 +31,10 @@ async function loadSample({ models, mediaDirectory }) {
     "Updating the sample guide. The first start also renders its pictures.",
   );
   const dependencies = { models, settings: { mediaDirectory } };
-  await loadSampleGuide(dependencies);
+  await Promise.all([
+    loadSampleGuide(dependencies),
+    loadSampleStreet(dependencies),
+  ]);
 }
 
 async function runUntilStopped(options) {
