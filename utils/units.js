@@ -5,10 +5,10 @@ const DISTANCE_UNITS = {
   C: { symbol: "km", meters: 1000 },
 };
 
-/** Shows one decimal, or two below 0.1. */
+/** Shows one decimal, or two below 0.1. Only a distance of zero reads "0.00". */
 export function formatDistance(meters, units) {
   const unit = DISTANCE_UNITS[units];
-  const distance = meters / unit.meters;
+  const distance = meters > 0 ? Math.max(meters / unit.meters, 0.01) : 0;
   const decimalCount = Number(distance.toFixed(2)) < 0.1 ? 2 : 1;
   return `${distance.toFixed(decimalCount)} ${unit.symbol}`;
 }

@@ -5,38 +5,19 @@ import { useState } from "react";
 import { PRICE_LEVELS } from "../../constants/content.js";
 import { updateFilters } from "../../stores/filtersStore.js";
 import { getListingIcon } from "../../utils/listingIcon.js";
-import { countSubcategories } from "../../utils/listingQuery.js";
-import { capitalizeFirst, formatCount } from "../../utils/text.js";
+import { formatCount } from "../../utils/text.js";
 import { formatPriceLevel } from "../../utils/units.js";
 import OptionSheet from "../common/OptionSheet.js";
 import Pill from "../common/Pill.js";
 import PillRow from "../common/PillRow.js";
+import SubcategoryPill from "../common/SubcategoryPill.js";
+import SubcategorySheet from "../common/SubcategorySheet.js";
 
 const PRICE_NAMES = ["Inexpensive", "Moderate", "Upscale", "Luxury"];
 const PRICE_OPTIONS = PRICE_LEVELS.map((value, index) => ({
   value,
   label: `${formatPriceLevel(value)} · ${PRICE_NAMES[index]}`,
 }));
-
-function getTypeLabel([firstSubcategory, ...otherSubcategories]) {
-  if (!firstSubcategory) {
-    return "Type";
-  }
-  return (
-    capitalizeFirst(firstSubcategory) +
-    (otherSubcategories.length > 0 ? ` +${otherSubcategories.length}` : "")
-  );
-}
-
-function getTypeOptions({ category, categoryListings, filters }) {
-  return countSubcategories(categoryListings, filters.subcategories).map(
-    ([subcategory, count]) => ({
-      value: subcategory,
-      label: `${capitalizeFirst(subcategory)} (${count})`,
-      icon: getListingIcon({ category, subcategory }),
-    }),
-  );
-}
 
 export default function FilterBar({ query }) {
   const { subcategories, priceLevels, isOpenNow, hasDeal } = query.filters;
@@ -66,10 +47,8 @@ export default function FilterBar({ query }) {
           isSelected={hasDeal}
           onPress={() => changeFilters({ hasDeal: !hasDeal })}
         />
-        <Pill
-          label={getTypeLabel(subcategories)}
-          hasMenu
-          isSelected={subcategories.length > 0}
+        <SubcategoryPill
+          subcategories={subcategories}
           onPress={() => setOpenSheet("type")}
         />
         <Pill
@@ -80,9 +59,11 @@ export default function FilterBar({ query }) {
         />
       </PillRow>
       {openSheet === "type" && (
-        <OptionSheet
-          title="Type"
-          options={getTypeOptions(query)}
+        <SubcategorySheet
+          entries={query.categoryListings}
+          getIcon={(subcategory) =>
+            getListingIcon({ category: query.category, subcategory })
+          }
           value={subcategories}
           onChange={(value) => changeFilters({ subcategories: value })}
           {...sheetProps}

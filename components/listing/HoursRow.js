@@ -3,12 +3,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { CITY_NAME } from "../../constants/city.js";
 import { WEEKDAY_KEYS, WEEKDAY_NAMES } from "../../constants/content.js";
 import { useClockStore } from "../../stores/clockStore.js";
 import { palette } from "../../theme/palette.js";
 import { spacing } from "../../theme/tokens.js";
-import { isDeviceOnCityTime } from "../../utils/cityTime.js";
+import { getZoneSuffix } from "../../utils/dateText.js";
 import { formatDaySpans, getWeekdayIndex } from "../../utils/hours.js";
 import { joinDetails } from "../../utils/text.js";
 import Icon from "../common/Icon.js";
@@ -34,10 +33,7 @@ export default function HoursRow({ hours, hoursNote }) {
       <ListRow
         icon="time-outline"
         title={`Today: ${formatDaySpans(hours[WEEKDAY_KEYS[todayIndex]]).join(", ")}`}
-        subtitle={joinDetails(
-          !isDeviceOnCityTime(nowMs) && `${CITY_NAME} time`,
-          hoursNote,
-        )}
+        subtitle={joinDetails(getZoneSuffix(nowMs).trim(), hoursNote)}
         trailing={
           <Icon
             name={isExpanded ? "chevron-up" : "chevron-down"}

@@ -109,6 +109,7 @@ describe("spherical geometry", () => {
 
 describe("units", () => {
   for (const [meters, units, expectedText] of [
+    [3, "F", "0.01 mi"],
     [129, "F", "0.08 mi"],
     [804.7, "F", "0.5 mi"],
     [99.7, "C", "0.1 km"],
