@@ -34,8 +34,8 @@ export default function ArControls({
 }) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const { gutter, radarSize } =
-    width < MIN_REGULAR_WIDTH ? COMPACT_SIZES : REGULAR_SIZES;
+  const isCompact = width < MIN_REGULAR_WIDTH;
+  const { gutter, radarSize } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
   const frame = useSampledFrame(frameStore);
   const partition = partitionPlaces(places, frame);
   const insetStyle = {
@@ -94,6 +94,7 @@ export default function ArControls({
             partition={partition}
             target={places.find((place) => place.isTarget)}
             isCameraMode={isCameraMode}
+            isCompact={isCompact}
             notices={notices}
             onOpenListing={onOpenListing}
           />

@@ -97,7 +97,7 @@ export default function ArScene({
           <LabelLayer
             frameStore={frameStore}
             area={area}
-            stemColor={isCameraMode ? palette.card : palette.accent}
+            isCameraMode={isCameraMode}
             onOpenListing={onOpenListing}
           />
         )}

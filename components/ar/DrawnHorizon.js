@@ -2,7 +2,7 @@
 
 import { memo } from "react";
 import { Animated, StyleSheet, View } from "react-native";
-import Svg, { Path, Rect } from "react-native-svg";
+import Svg, { Circle, Path, Rect } from "react-native-svg";
 
 import { useFrameTransform } from "../../hooks/useFrameTransform.js";
 import { artworkColors, palette } from "../../theme/palette.js";
@@ -10,6 +10,7 @@ import { COMPASS_POINTS } from "../../utils/ar/guidance.js";
 import { getHalfViewDegrees } from "../../utils/ar/projection.js";
 import { getTurnDegrees } from "../../utils/geo.js";
 import Typography from "../common/Typography.js";
+import Palm from "../home/Palm.js";
 
 const SECTOR_DEGREES = 360 / COMPASS_POINTS.length;
 const STEPS_PER_SECTOR = 6;
@@ -37,6 +38,22 @@ const RIDGES = [
     ],
   },
 ];
+// Each `position` is a fraction of the sector's width. Sectors alternate between the groups.
+const PALM_GROUPS = [
+  [
+    { position: 0.14, scale: 1 },
+    { position: 0.2, scale: 0.7 },
+    { position: 0.71, scale: 0.5 },
+  ],
+  [
+    { position: 0.3, scale: 0.6 },
+    { position: 0.8, scale: 0.8 },
+    { position: 0.86, scale: 1.15 },
+  ],
+];
+const SUN_COMPASS_POINT = "S";
+// On a shorter screen, labels and controls cover the ground.
+const MIN_HEIGHT_FOR_HINT = 760;
 const STEP_INDEXES = Array.from(
   { length: STEPS_PER_SECTOR + 1 },
   (_, index) => index,
@@ -71,6 +88,14 @@ function Sector({ frameStore, sectorIndex, view }) {
   return (
     <Animated.View style={[styles.sector, positionStyle, transformStyle]}>
       <Svg width={width} height={TICK_TOP + TICK_HEIGHT}>
+        {COMPASS_POINTS[sectorIndex] === SUN_COMPASS_POINT && (
+          <Circle
+            cx={width / 4}
+            cy={HORIZON_Y - 36}
+            r={42}
+            fill={palette.highlight}
+          />
+        )}
         <Rect
           y={HORIZON_Y - SEA_HEIGHT}
           width={width}
@@ -80,6 +105,16 @@ function Sector({ frameStore, sectorIndex, view }) {
         {RIDGES.map(({ color, heights }) => (
           <Path key={color} d={getRidgePath(heights)} fill={color} />
         ))}
+        {PALM_GROUPS[sectorIndex % PALM_GROUPS.length].map(
+          ({ position, scale }) => (
+            <Palm
+              key={position}
+              x={position * width}
+              y={HORIZON_Y}
+              scale={scale}
+            />
+          ),
+        )}
         <Path d={tickPath} stroke={palette.inputBorder} strokeWidth={2} />
       </Svg>
       <Typography variant="heading" color={palette.muted}>
@@ -101,6 +136,11 @@ function DrawnHorizon({ frameStore, view }) {
           view={view}
         />
       ))}
+      {view.height >= MIN_HEIGHT_FOR_HINT && (
+        <Typography variant="small" color={palette.muted} style={styles.hint}>
+          Drag sideways to look around
+        </Typography>
+      )}
     </View>
   );
 }
@@ -110,5 +150,6 @@ export default memo(DrawnHorizon);
 const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: palette.border, pointerEvents: "none" },
   sky: { backgroundColor: artworkColors.sky },
+  hint: { marginTop: 54, textAlign: "center" },
   sector: { position: "absolute", alignItems: "center" },
 });

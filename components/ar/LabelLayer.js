@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
 
 import { useFrameTransform } from "../../hooks/useFrameTransform.js";
+import { palette, tones } from "../../theme/palette.js";
 import LabelStem from "./LabelStem.js";
 import PlaceLabel from "./PlaceLabel.js";
 
@@ -14,7 +15,7 @@ const selectRotation = (frame) => ({ rotate: -frame.roll });
 export default function LabelLayer({
   frameStore,
   area,
-  stemColor,
+  isCameraMode,
   onOpenListing,
 }) {
   const labels = useStore(frameStore, useShallow(selectLabels));
@@ -34,12 +35,14 @@ export default function LabelLayer({
       testID="ar-layer"
       style={[styles.layer, boundsStyle, rotationStyle]}
     >
-      {labels.map(({ id }) => (
+      {labels.map(({ id, place }) => (
         <LabelStem
           key={id}
           frameStore={frameStore}
           labelId={id}
-          color={stemColor}
+          color={
+            isCameraMode ? palette.card : tones[place.listing.category].color
+          }
         />
       ))}
       {labels.map((label) => (

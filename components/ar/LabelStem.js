@@ -8,9 +8,11 @@ import { palette } from "../../theme/palette.js";
 import { radii } from "../../theme/tokens.js";
 import { findPlacement } from "../../utils/ar/labelFrame.js";
 import { RADIANS_PER_DEGREE } from "../../utils/geo.js";
+import { clamp } from "../../utils/numbers.js";
 import { getCenteredStyle } from "./centeredStyle.js";
 
 const UNSCALED_LINE_LENGTH = 100;
+const LINE_WIDTH = 2;
 const ANCHOR_SIZE = 11;
 
 function getLineTransform(frame, labelId) {
@@ -21,7 +23,7 @@ function getLineTransform(frame, labelId) {
   // The line is vertical, unless its label has slid past the anchor.
   const { anchorX, x, scale, label } = placement;
   const maxOffset = (label.width / 2 - radii.button) * scale;
-  const startX = Math.min(Math.max(anchorX, x - maxOffset), x + maxOffset);
+  const startX = clamp(anchorX, x - maxOffset, x + maxOffset);
   const deltaX = anchorX - startX;
   const deltaY = frame.horizonY - placement.y;
   return {
@@ -63,7 +65,7 @@ export default memo(LabelStem);
 // The dark edges keep a white stem visible against white walls.
 const styles = StyleSheet.create({
   line: {
-    ...getCenteredStyle(2, UNSCALED_LINE_LENGTH),
+    ...getCenteredStyle(LINE_WIDTH, UNSCALED_LINE_LENGTH),
     boxShadow: `0 0 1px ${palette.scrim}`,
   },
   anchor: {

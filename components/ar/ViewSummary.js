@@ -39,6 +39,7 @@ export default function ViewSummary({
   partition,
   target,
   isCameraMode,
+  isCompact,
   notices,
   onOpenListing,
 }) {
@@ -82,6 +83,7 @@ export default function ViewSummary({
       <ArrowRow
         left={getEdgeButton("left")}
         center={
+          !frame.isSteep &&
           unlabeledPlaces.length > 0 && {
             label: `+${unlabeledPlaces.length} more`,
             onPress: () => openList("More this way", unlabeledPlaces),
@@ -108,7 +110,7 @@ export default function ViewSummary({
         action={{
           label: "List",
           "aria-label": "List what is ahead",
-          icon: "list",
+          icon: isCompact ? undefined : "list",
           onPress: () => openList("Ahead of you", [...here, ...ahead]),
         }}
         onPress={featuredPlace && (() => onOpenListing(featuredPlace.listing))}

@@ -5,8 +5,13 @@ import fc from "fast-check";
 
 import { AR_MAX_RANGE_METERS } from "../../constants/ar.js";
 import { CITY_CENTER } from "../../constants/city.js";
+import {
+  describeShortestTurn,
+  describeSurroundings,
+  describeTarget,
+} from "../../utils/ar/guidance.js";
 import { locatePlaces, partitionPlaces } from "../../utils/ar/places.js";
-import { smoothPosition } from "../../utils/ar/position.js";
+import { isFixCurrent, smoothPosition } from "../../utils/ar/position.js";
 import { getDestinationPoint, getDistanceMeters } from "../../utils/geo.js";
 import { getAngleError } from "../support/cameraOracle.js";
 
@@ -108,5 +113,81 @@ describe("AR position", () => {
 
   it("follows a small step after a long interval", () => {
     expect(measureSmoothedStep(9, 60_000)).to.be.closeTo(9, 0.5);
+  });
+});
+
+describe("AR fix age", () => {
+  const clock = { nowMs: 3_600_000, maxAgeMs: 30_000 };
+
+  it("accepts a fix up to the maximum age", () => {
+    expect(
+      isFixCurrent({ ...clock, fix: { timestampMs: 3_570_000 } }),
+    ).to.equal(true);
+    expect(
+      isFixCurrent({ ...clock, fix: { timestampMs: 3_569_999 } }),
+    ).to.equal(false);
+  });
+
+  it("rejects an old fix that is delivered twice", () => {
+    const fix = { timestampMs: 0 };
+    expect(isFixCurrent({ ...clock, fix, previousFix: fix })).to.equal(false);
+  });
+
+  it("accepts a steady sequence when the phone's clock is an hour fast", () => {
+    expect(
+      isFixCurrent({
+        ...clock,
+        fix: { timestampMs: 1000 },
+        previousFix: { timestampMs: 0 },
+      }),
+    ).to.equal(true);
+  });
+});
+
+describe("AR guidance", () => {
+  const direction = { heading: 355, halfViewDegrees: 17 };
+  const createPlace = (overrides) => ({
+    listing: { name: "Marea Coffee" },
+    bearing: 0,
+    distanceMeters: 130,
+    ...overrides,
+  });
+
+  for (const [bearing, title] of [
+    [10, "Marea Coffee is ahead"],
+    [20, "Turn right for Marea Coffee"],
+    [270, "Turn left for Marea Coffee"],
+    [170, "Turn around for Marea Coffee"],
+  ]) {
+    it(`says "${title}" for bearing ${bearing}`, () => {
+      expect(
+        describeTarget(createPlace({ bearing }), direction, "F"),
+      ).to.deep.equal({ title, detail: "0.08 mi · facing N" });
+    });
+  }
+
+  it("says how far away a target beyond the range is", () => {
+    const { detail } = describeTarget(
+      createPlace({ distanceMeters: 2900 }),
+      direction,
+      "C",
+    );
+    expect(detail).to.equal("2.9 km away");
+  });
+
+  it("names the nearest of the places that are right here", () => {
+    const here = [
+      createPlace(),
+      createPlace({ listing: { name: "Azul" }, distanceMeters: 4 }),
+    ];
+    expect(describeSurroundings({ here, ahead: [] }, direction)).to.deep.equal({
+      title: "Azul",
+      detail: "Right here · +1 more",
+    });
+  });
+
+  it("suggests the shortest turn toward any place", () => {
+    const places = [90, 100, 300].map((bearing) => createPlace({ bearing }));
+    expect(describeShortestTurn(places, direction)).to.equal("Turn left");
   });
 });

@@ -40,7 +40,7 @@ export function describeTarget(target, { heading, halfViewDegrees }, units) {
         : `${describeTurn(turnDegrees)} for ${name}`,
     detail:
       target.distanceMeters > AR_MAX_RANGE_METERS
-        ? `${distance} away, too far to see`
+        ? `${distance} away`
         : joinDetails(distance, `facing ${getCompassPoint(heading)}`),
   };
 }
@@ -53,7 +53,7 @@ export function describeSurroundings({ here, ahead }, { heading }) {
       title: name,
       detail: joinDetails(
         "Right here",
-        here.length > 1 && `with ${here.length - 1} more`,
+        here.length > 1 && `+${here.length - 1} more`,
       ),
     };
   }

@@ -1,6 +1,7 @@
 // The part of the screen that is free of controls, and the position of each row of labels in it.
 
 import { RADIANS_PER_DEGREE } from "../geo.js";
+import { clamp } from "../numbers.js";
 import { getLabelHeight, LABEL_GAP, LABEL_METRICS } from "./labelSize.js";
 
 const MAX_ROW_COUNT = 5;
@@ -72,10 +73,16 @@ export function positionRows({ area, rowCount, minLength, horizonY, roll }) {
   );
   const minBaseY = -maxRowDistance - Math.min(...offsets);
   const maxBaseY = maxRowDistance - Math.max(...offsets);
-  const baseY =
+  const stackBaseY =
     minBaseY <= maxBaseY
-      ? Math.min(Math.max(horizonY - centerY, minBaseY), maxBaseY)
+      ? clamp(horizonY - centerY, minBaseY, maxBaseY)
       : (minBaseY + maxBaseY) / 2;
+  // When not every row fits, the first one still must: it holds the target and the nearest places.
+  const baseY = clamp(
+    stackBaseY,
+    -maxRowDistance - offsets[0],
+    maxRowDistance - offsets[0],
+  );
 
   return offsets.map((offset) => {
     const y = baseY + offset;

@@ -7,6 +7,7 @@ import {
   METERS_PER_DEGREE_LATITUDE,
   RADIANS_PER_DEGREE,
 } from "../geo.js";
+import { clamp } from "../numbers.js";
 
 // A shorter distance would be shown as "0.00 mi".
 const MIN_HERE_RADIUS_METERS = 9;
@@ -19,8 +20,9 @@ const MAX_HERE_RADIUS_METERS = 100;
  * `isHere` marks a place inside the position's error, whose bearing is meaningless.
  */
 export function locatePlaces({ listings, position, rangeMeters, targetId }) {
-  const hereRadiusMeters = Math.min(
-    Math.max(position.accuracyMeters ?? 0, MIN_HERE_RADIUS_METERS),
+  const hereRadiusMeters = clamp(
+    position.accuracyMeters ?? 0,
+    MIN_HERE_RADIUS_METERS,
     MAX_HERE_RADIUS_METERS,
   );
   const metersPerDegreeLongitude =

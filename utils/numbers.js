@@ -1,0 +1,5 @@
+// Arithmetic helpers.
+
+export function clamp(value, min, max) {
+  return Math.min(Math.max(value, min), max);
+}
