@@ -67,7 +67,7 @@ async function runUntilStopped(options) {
   if (await expo.waitUntilReady()) {
     console.log(formatBanner(network, storage));
   }
-  // In a terminal Expo reads Ctrl-C as a key, so its exit is what stops the server.
+  // A signal stops Expo, and any exit of Expo stops the server.
   process.exitCode = await expo.waitForExit();
   await closePort(server);
   await storage.close();

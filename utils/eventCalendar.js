@@ -87,7 +87,8 @@ function countByDay(spans, range) {
   const lastDate = getEarliest(range.to, day.endOf("month").toISODate());
   const monthSpans = filterByRange(spans, { from: range.from, to: lastDate });
   const monthDays = [];
-  while (day.toISODate() <= lastDate) {
+  const lastDay = parseCityDateTime(lastDate);
+  while (day <= lastDay) {
     const nextDay = day.plus({ days: 1 });
     const eventCount = filterOverlapping(
       monthSpans,

@@ -23,12 +23,12 @@ function formatTimeRange(startTime, endTime) {
   return endTime ? `${startTime} – ${endTime}` : startTime;
 }
 
-/** Returns a card's line: "Today · 5 PM – 7:30 PM", or "Fri, Jan 15, 8 PM – Sun, Jan 17, 8 AM". */
+/** Returns a card's text: "Today · 5 PM – 7:30 PM", or two lines for an event of several days. */
 export function formatEventTime(event, today) {
   const { firstDate, lastDate, startTime, endTime } = getEventTimes(event);
   const firstDay = formatDay(firstDate, today);
   return lastDate
-    ? `${firstDay}, ${startTime} – ${formatDay(lastDate, today)}, ${endTime}`
+    ? `${firstDay}, ${startTime} to\n${formatDay(lastDate, today)}, ${endTime}`
     : `${firstDay} · ${formatTimeRange(startTime, endTime)}`;
 }
 

@@ -4,6 +4,7 @@ import { MINUTE_MS } from "../constants/time.js";
 import { getCityDate, toCityDateTime } from "./cityTime.js";
 import {
   formatDate,
+  formatDay,
   formatPlainDate,
   getRelativeDayName,
   getZoneSuffix,
@@ -55,7 +56,11 @@ export function formatWindSpeed(windKph, units) {
     : `${Math.round(windKph)} km/h`;
 }
 
+/** A day that has passed gets its date, so that last week's forecast does not read as this week's. */
 export function formatForecastDay(date, today) {
+  if (date < today) {
+    return formatDay(date, today);
+  }
   return getRelativeDayName(date, today) ?? formatPlainDate(date, "cccc");
 }
 

@@ -1,6 +1,6 @@
 // One month's days in a scrolling row, with a dot on each day that has events.
 
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { palette, tones } from "../../theme/palette.js";
 import { radii, spacing } from "../../theme/tokens.js";
@@ -8,7 +8,6 @@ import { formatPlainDate } from "../../utils/dateText.js";
 import { formatCount } from "../../utils/text.js";
 import Card from "../common/Card.js";
 import IconButton from "../common/IconButton.js";
-import PillRow from "../common/PillRow.js";
 import Typography from "../common/Typography.js";
 
 function DayButton({ date, eventCount, isToday, isSelected, onPress }) {
@@ -72,7 +71,12 @@ export default function MonthStrip({ calendar }) {
           onPress={() => calendar.selectMonth(nextMonth)}
         />
       </View>
-      <PillRow key={calendar.monthDays[0]?.date}>
+      <ScrollView
+        // A new first day starts a new row, at its left end.
+        key={calendar.monthDays[0]?.date}
+        horizontal
+        contentContainerStyle={styles.days}
+      >
         {calendar.monthDays.map(({ date, eventCount }) => (
           <DayButton
             key={date}
@@ -85,7 +89,7 @@ export default function MonthStrip({ calendar }) {
             }
           />
         ))}
-      </PillRow>
+      </ScrollView>
     </View>
   );
 }
@@ -99,6 +103,11 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   month: { flex: 1 },
+  days: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
   day: {
     minWidth: 48,
     alignItems: "center",

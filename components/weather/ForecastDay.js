@@ -17,7 +17,7 @@ export default function ForecastDay({ day, units, today }) {
   const dayName = formatForecastDay(day.date, today);
   const details = joinDetails(
     getCondition(day).label,
-    `${day.precipPct}% rain`,
+    `${day.precipPct}%\u00a0rain`,
   );
   const high = formatDegrees(day.highC, units);
   const low = formatDegrees(day.lowC, units);

@@ -1,4 +1,4 @@
-// The current temperature as a pill for Home's header, with the data credit beside it.
+// The current temperature as a pill for Home's header, with the data credit.
 
 import { StyleSheet, View } from "react-native";
 
@@ -6,7 +6,7 @@ import { useWeather } from "../../hooks/useWeather.js";
 import { useClockStore } from "../../stores/clockStore.js";
 import { useSettingsStore } from "../../stores/settingsStore.js";
 import { palette } from "../../theme/palette.js";
-import { radii, spacing } from "../../theme/tokens.js";
+import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens.js";
 import { joinDetails } from "../../utils/text.js";
 import {
   formatDegrees,
@@ -15,6 +15,7 @@ import {
 } from "../../utils/weather.js";
 import Card from "../common/Card.js";
 import Icon from "../common/Icon.js";
+import Touchable from "../common/Touchable.js";
 import Typography from "../common/Typography.js";
 import WeatherCredit from "./WeatherCredit.js";
 import WeatherIcon from "./WeatherIcon.js";
@@ -37,10 +38,10 @@ export default function WeatherStrip({ onPress }) {
     snapshot && isStale ? formatUpdatedTime(snapshot.fetchedAt, today) : null;
 
   return (
-    <View style={styles.strip}>
-      <Card
+    <Card style={styles.pill}>
+      <Touchable
         label={joinDetails(snapshot && "Weather", summary, updatedText)}
-        style={styles.pill}
+        style={styles.button}
         onPress={onPress}
       >
         {snapshot && <WeatherIcon conditions={snapshot.current} size={20} />}
@@ -53,27 +54,37 @@ export default function WeatherStrip({ onPress }) {
           )}
         </View>
         <Icon name="chevron-forward" size={14} />
-      </Card>
-      {snapshot && <WeatherCredit isCompact />}
-    </View>
+      </Touchable>
+      {snapshot && (
+        <View style={styles.credit}>
+          <WeatherCredit isCompact />
+        </View>
+      )}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {
+  pill: {
     maxWidth: "100%",
     flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
+    borderRadius: MIN_TOUCH_SIZE / 2,
   },
-  pill: {
+  button: {
     flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
   },
   text: { flexShrink: 1 },
+  credit: {
+    justifyContent: "center",
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+    borderLeftWidth: 1,
+    borderColor: palette.border,
+  },
 });
