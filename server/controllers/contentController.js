@@ -11,30 +11,31 @@ const LIST_QUERY_SCHEMA = z.object({
   updatedSince: allowBlank(INSTANT_SCHEMA),
 });
 
-function sendSnapshot(request, response, { body, gzipBody, etag }) {
+function sendCachedList(request, response, { body, gzipBody, etag }) {
   response.set("ETag", etag).vary("Accept-Encoding");
   // `request.fresh` is false under `Cache-Control: no-cache`, which fetch adds to conditional requests.
   // A proxy may drop the weak prefix, so only the quoted part is compared.
   if (request.get("If-None-Match")?.includes(etag.slice("W/".length))) {
     response.status(304).end();
   } else if (request.acceptsEncodings("gzip")) {
-    response.type("json").set("Content-Encoding", "gzip").send(gzipBody);
+    response.set("Content-Encoding", "gzip").send(gzipBody);
   } else {
-    response.type("json").send(body);
+    response.send(body);
   }
 }
 
 export function createContentController(contentService, kind) {
-  const getSnapshot = createListCache(contentService, kind);
+  const getEncodedList = createListCache(contentService, kind);
 
   return {
     async listVisibleEntries(request, response) {
       const { updatedSince } = parseInput(LIST_QUERY_SCHEMA, request.query);
-      response.set("Cache-Control", "no-cache");
-      if (updatedSince) {
-        response.json(await contentService.readChanges(kind, updatedSince));
+      const list = await getEncodedList(updatedSince);
+      response.type("json").set("Cache-Control", "no-cache");
+      if (list.etag) {
+        sendCachedList(request, response, list);
       } else {
-        sendSnapshot(request, response, await getSnapshot());
+        response.end(list.body);
       }
     },
 

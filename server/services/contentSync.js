@@ -5,6 +5,14 @@ import { CONTENT_TABLES } from "../models/contentTables.js";
 import { KIND_RULES, toEntry } from "./contentKinds.js";
 import { isPublished } from "./contentLifecycle.js";
 
+export function isUnchangedSince(clock, updatedSince) {
+  return updatedSince === clock.stamp && !clock.passedBoundary;
+}
+
+export function createEmptyDelta(clock) {
+  return { items: [], removedIds: [], syncedAt: clock.stamp };
+}
+
 export function createContentSync({ models, settings }) {
   function getVisibleEntries(kind, rows, now) {
     const { isCurrent, requiresListing } = KIND_RULES[kind];
@@ -57,8 +65,8 @@ export function createContentSync({ models, settings }) {
     if (!updatedSince) {
       return readWholeList(kind);
     }
-    if (updatedSince === clock.stamp && !clock.passedBoundary) {
-      return { items: [], removedIds: [], syncedAt: clock.stamp };
+    if (isUnchangedSince(clock, updatedSince)) {
+      return createEmptyDelta(clock);
     }
     return readDelta(kind, updatedSince);
   }

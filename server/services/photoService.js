@@ -1,41 +1,16 @@
-// Stores listing and event photos, upright and without metadata, and removes those that nothing uses.
+// Stores listing and event photos, and removes those that nothing uses.
 
 import { randomBytes } from "node:crypto";
 import { mkdir, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import sharp from "sharp";
-
-import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from "../../constants/limits.js";
 import { DAY_MS } from "../../constants/time.js";
 import { getCardPhotoUrl } from "../../utils/photoUrls.js";
-import { processImage } from "./imageProcessor.js";
+import { callInImageSubprocess } from "./imageSubprocess.js";
 import { getMediaUrl } from "./mediaUrls.js";
 
-const PHOTO_LIMITS = { maxBytes: MAX_PHOTO_BYTES, maxPixels: MAX_PHOTO_PIXELS };
-const FULL_SIZE_PIXELS = 1920;
-const CARD_SIZE_PIXELS = 800;
-const RESIZE_OPTIONS = { fit: "inside", withoutEnlargement: true };
-const WEBP_OPTIONS = { quality: 80, effort: 2 };
+const ENCODER_URL = new URL("photoEncoder.js", import.meta.url);
 const UNUSED_RETENTION_MS = 7 * DAY_MS;
-
-/** Decodes the image once and returns `[fullSizeBuffer, cardSizeBuffer]`. */
-async function encodeSizes({ createPipeline }) {
-  const { data, info } = await createPipeline()
-    .flatten({ background: "white" })
-    .resize(FULL_SIZE_PIXELS, FULL_SIZE_PIXELS, RESIZE_OPTIONS)
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const { width, height, channels } = info;
-  return Promise.all(
-    [FULL_SIZE_PIXELS, CARD_SIZE_PIXELS].map((size) =>
-      sharp(data, { raw: { width, height, channels } })
-        .resize(size, size, RESIZE_OPTIONS)
-        .webp(WEBP_OPTIONS)
-        .toBuffer(),
-    ),
-  );
-}
 
 export function createPhotoService({ models, settings }) {
   function getFilePaths(photoPath) {
@@ -65,7 +40,11 @@ export function createPhotoService({ models, settings }) {
   return {
     /** `source` is a file path or a Buffer. Returns `{ url }` of the full size. */
     async storePhoto(source) {
-      const buffers = await processImage(source, PHOTO_LIMITS, encodeSizes);
+      const buffers = await callInImageSubprocess(
+        ENCODER_URL,
+        "encodePhoto",
+        source,
+      );
       const photoPath = `photos/${randomBytes(16).toString("hex")}.webp`;
       // The row comes first, so files left by a crash are removed like any other unused photo.
       await models.photos.insertPhoto(photoPath);

@@ -33,6 +33,14 @@ describe("the sync clock", () => {
     expect(await countQueries(sync.poll)).to.equal(1);
   });
 
+  it("serves a delta that another phone has fetched with one query", async () => {
+    const firstPhone = await startSyncClient(api.visitor, "listings");
+    const secondPhone = await startSyncClient(api.visitor, "listings");
+    await api.editor.createEntry("listings");
+    await firstPhone.poll();
+    expect(await countQueries(secondPhone.poll)).to.equal(1);
+  });
+
   it("serves reads while more saves wait for it than the pool has connections", async () => {
     const saveCount = 3 * api.pool.options.max;
     const saves = await runWithLock(

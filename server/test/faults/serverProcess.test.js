@@ -1,8 +1,8 @@
 // The release process: starting, stopping, and being killed partway through a request.
 
-import { spawnSync } from "node:child_process";
 import { once } from "node:events";
 import { request as sendHttpRequest } from "node:http";
+import { text as readText } from "node:stream/consumers";
 import { setTimeout as delay } from "node:timers/promises";
 
 import { expect } from "chai";
@@ -16,10 +16,7 @@ import {
   waitForBlockedQuery,
 } from "../support/databaseLocks.js";
 import { listMediaFiles } from "../support/mediaFiles.js";
-import {
-  SERVER_ENTRY_PATH,
-  startServerProcess,
-} from "../support/serverProcess.js";
+import { spawnServer, startServerProcess } from "../support/serverProcess.js";
 
 describe("the server process", () => {
   const api = setUpApi();
@@ -32,16 +29,13 @@ describe("the server process", () => {
     return createEditorClient(server.url, api.editorToken);
   }
 
-  it("names each missing setting and exits", () => {
-    const { status, stderr } = spawnSync(
-      process.execPath,
-      [SERVER_ENTRY_PATH],
-      {
-        env: { DATABASE_URL: "", SMTP_URL: "" },
-        encoding: "utf8",
-      },
-    );
-    expect(status).to.equal(1);
+  it("names each missing setting and exits", async () => {
+    const child = spawnServer({ env: { DATABASE_URL: "", SMTP_URL: "" } });
+    const [stderr, [exitCode]] = await Promise.all([
+      readText(child.stderr),
+      once(child, "exit"),
+    ]);
+    expect(exitCode).to.equal(1);
     expect(stderr)
       .to.include("DATABASE_URL is missing")
       .and.include("SMTP_URL is missing");

@@ -2,13 +2,23 @@
 
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import { createServer } from "node:net";
 import { createInterface } from "node:readline";
-import { fileURLToPath } from "node:url";
 
-export const SERVER_ENTRY_PATH = fileURLToPath(
-  new URL("../../index.js", import.meta.url),
+const PROJECT_URL = new URL("../../../", import.meta.url);
+const { scripts } = JSON.parse(
+  readFileSync(new URL("package.json", PROJECT_URL)),
 );
+
+/** Spawns the command of `npm start` without npm, so that signals reach the server itself. */
+export function spawnServer(options) {
+  const [, ...nodeArguments] = scripts.start.split(" ");
+  return spawn(process.execPath, nodeArguments, {
+    cwd: PROJECT_URL,
+    ...options,
+  });
+}
 
 /** Sets every variable, so that none is read from a developer's `.env`. */
 function buildEnvironment(settings, serviceHost) {
@@ -48,7 +58,7 @@ export async function startServerProcess(settings, overrides) {
   await once(failingService.listen(0, "127.0.0.1"), "listening");
   const serviceHost = `127.0.0.1:${failingService.address().port}`;
 
-  const child = spawn(process.execPath, [SERVER_ENTRY_PATH], {
+  const child = spawnServer({
     env: { ...buildEnvironment(settings, serviceHost), ...overrides },
     stdio: ["ignore", "pipe", "inherit"],
   });
