@@ -5,7 +5,7 @@ import { useState } from "react";
 
 import { STREET_SEARCH_RADIUS_METERS } from "../constants/street.js";
 import { useServices } from "../context/ServicesContext.js";
-import { isNearEdgeOfSet } from "../utils/streetWalk.js";
+import { useConnectionStore } from "../stores/connectionStore.js";
 
 export function useImageSet({ lat, lng }, queryOptions) {
   const { streetImagery } = useServices();
@@ -20,45 +20,40 @@ export function useImageSet({ lat, lng }, queryOptions) {
 
 /** `status` describes the viewer's first picture: "loading", "shown" or "failed". */
 export function useStreetWalk(firstSet) {
+  const isOffline = useConnectionStore((state) => state.isOffline);
   const [walk, setWalk] = useState(() => ({
     status: "loading",
     isPlain: false,
+    hasStepped: false,
     images: firstSet.images,
     image: firstSet.images.find(({ id }) => id === firstSet.startId),
     pendingImage: null,
     failedImage: null,
-    nextSetCenter: null,
   }));
   const updateWalk = (changes) =>
     setWalk((current) => ({ ...current, ...changes }));
-  const nextSet = useImageSet(walk.nextSetCenter ?? {}, {
-    enabled: walk.nextSetCenter !== null,
-  });
-  const images = nextSet.data?.images ?? walk.images;
+  // Each step fetches the set around its image. The previous set serves until that arrives.
+  const currentSet = useImageSet(walk.image, { enabled: walk.hasStepped });
+  const images = currentSet.data?.images ?? walk.images;
   const findImage = (id) => images.find((candidate) => candidate.id === id);
   const image = findImage(walk.image.id) ?? walk.image;
 
   function handleImageResult(id, result) {
-    const resultImage = findImage(id) ?? walk.pendingImage ?? image;
-    const isStep = id === walk.pendingImage?.id;
+    const { pendingImage } = walk;
+    const isPending = id === pendingImage?.id;
     if (result === "unsupported") {
       updateWalk({ isPlain: true });
-    } else if (result === "failed") {
-      updateWalk(
-        isStep && walk.status === "shown"
-          ? { pendingImage: null, failedImage: resultImage }
-          : { status: "failed" },
-      );
-    } else {
+    } else if (id === image.id) {
+      updateWalk({ status: result });
+    } else if (result === "shown") {
       updateWalk({
-        status: "shown",
-        image: resultImage,
-        ...(isStep && { pendingImage: null }),
-        ...(isNearEdgeOfSet(resultImage, images) && {
-          images,
-          nextSetCenter: resultImage,
-        }),
+        hasStepped: true,
+        images,
+        image: findImage(id) ?? pendingImage ?? image,
+        pendingImage: isPending ? null : pendingImage,
       });
+    } else if (isPending) {
+      updateWalk({ pendingImage: null, failedImage: pendingImage });
     }
   }
 
@@ -72,9 +67,7 @@ export function useStreetWalk(firstSet) {
     if (walk.failedImage) {
       requestImage(walk.failedImage);
     }
-    if (nextSet.isError) {
-      nextSet.refetch();
-    }
+    currentSet.refetch();
   }
 
   return {
@@ -83,7 +76,7 @@ export function useStreetWalk(firstSet) {
     image,
     images,
     pendingImage: walk.pendingImage,
-    hasFailedStep: walk.failedImage !== null || nextSet.isError,
+    isOffline: isOffline || currentSet.isError || walk.failedImage !== null,
     stepToImage: (id) => requestImage(id === image.id ? null : findImage(id)),
     handleImageResult,
     retryLoading,

@@ -10,6 +10,11 @@ function clamp(value, min, max) {
   return min > max ? (min + max) / 2 : Math.min(Math.max(value, min), max);
 }
 
+/** Rounds to a tenth of a degree, in [0, 360). */
+export function roundHeading(degrees) {
+  return (Math.round(normalizeDegrees(degrees) * 10) % 3600) / 10;
+}
+
 /** Returns the direction nearest to `{ heading, pitch }` in which `fieldOfView` shows no cropped area. */
 export function clampDirection({ heading, pitch }, fieldOfView, image) {
   const { horizontalDegrees, topDegrees, bottomDegrees } = image.geometry;

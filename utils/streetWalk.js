@@ -1,9 +1,16 @@
 // What a visitor can do from one street image: the steps to its neighbors and the listings in sight.
 
 import { locatePlaces } from "./ar/places.js";
-import { getBearingDegrees, getDistanceMeters, hasCoordinates } from "./geo.js";
+import {
+  getBearingDegrees,
+  getDistanceMeters,
+  getTurnDegrees,
+  hasCoordinates,
+} from "./geo.js";
 
-const MARKER_RANGE_METERS = 50;
+const MARKER_RANGE_METERS = 70;
+const NEARBY_RANGE_METERS = 42;
+const STREET_HALF_ANGLE_DEGREES = 25;
 // A bearing over a shorter distance is only position noise.
 const MIN_BEARING_DISTANCE_METERS = 0.5;
 const MIN_ARROW_GAP_DEGREES = 45;
@@ -54,16 +61,25 @@ export function layOutArrows(steps) {
   }));
 }
 
-/** True when an image within two steps of `origin` is missing from `images`. */
-export function isNearEdgeOfSet(origin, images) {
-  const knownIds = new Set(images.map(({ id }) => id));
-  return [origin, ...listSteps(origin, images).map(({ image }) => image)].some(
-    ({ neighbourIds }) => neighbourIds.some((id) => !knownIds.has(id)),
+/** A listing that is farther away and not down one of the streets is behind other buildings. */
+function isInSight({ bearing, distanceMeters }, arrows) {
+  return (
+    distanceMeters <= NEARBY_RANGE_METERS ||
+    arrows.length === 0 ||
+    arrows.some(
+      (arrow) =>
+        Math.abs(getTurnDegrees(arrow.bearing, bearing)) <=
+        STREET_HALF_ANGLE_DEGREES,
+    )
   );
 }
 
-/** Returns the places that get a marker: `targetId` at any distance, and the listings close by. */
-export function listMarkedPlaces(image, listings, targetId) {
+/** Returns the places that get a marker: `targetId` at any distance, and the listings in sight. */
+export function listMarkedPlaces(
+  image,
+  listings,
+  { targetId, arrows = [] } = {},
+) {
   if (image.heading === null) {
     return [];
   }
@@ -72,9 +88,11 @@ export function listMarkedPlaces(image, listings, targetId) {
     position: image,
     rangeMeters: MARKER_RANGE_METERS,
     targetId,
-  }).map(({ listing: { id, name, category, subcategory }, ...place }) => ({
-    ...place,
-    listing: { id, name, category, subcategory },
-    isHere: place.distanceMeters < MIN_BEARING_DISTANCE_METERS,
-  }));
+  })
+    .filter((place) => place.isTarget || isInSight(place, arrows))
+    .map(({ listing: { id, name, category, subcategory }, ...place }) => ({
+      ...place,
+      listing: { id, name, category, subcategory },
+      isHere: place.distanceMeters < MIN_BEARING_DISTANCE_METERS,
+    }));
 }

@@ -14,12 +14,23 @@ const PAN_ICONS = {
   right: "caret-forward",
 };
 
-export default function LookControls({ onPan, onZoom }) {
+export default function LookControls({ viewerRef, onManualTurn }) {
+  const handleZoom = (stepCount) => viewerRef.current?.zoomView(stepCount);
+
+  function handlePan(offset) {
+    onManualTurn?.();
+    viewerRef.current?.panView(offset);
+  }
+
   return (
     <View style={styles.controls}>
       <View style={styles.group}>
-        <IconButton label="Zoom in" icon="add" onPress={() => onZoom(1)} />
-        <IconButton label="Zoom out" icon="remove" onPress={() => onZoom(-1)} />
+        <IconButton label="Zoom in" icon="add" onPress={() => handleZoom(1)} />
+        <IconButton
+          label="Zoom out"
+          icon="remove"
+          onPress={() => handleZoom(-1)}
+        />
       </View>
       <View style={[styles.group, styles.row]}>
         {Object.entries(PAN_ICONS).map(([direction, icon]) => (
@@ -28,7 +39,7 @@ export default function LookControls({ onPan, onZoom }) {
             label={`Look ${direction}`}
             icon={icon}
             color={palette.muted}
-            onPress={() => onPan(PAN_OFFSETS[direction])}
+            onPress={() => handlePan(PAN_OFFSETS[direction])}
           />
         ))}
       </View>

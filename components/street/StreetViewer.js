@@ -2,7 +2,13 @@
 
 import { useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
-import { useEffect, useEffectEvent, useState } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SECOND_MS } from "../../constants/time.js";
@@ -30,6 +36,7 @@ const VIEWER_QUERY = {
  * the last with `isPlain`. Other props go to ViewerPage.
  */
 export default function StreetViewer({
+  ref,
   image,
   isPlain,
   onImageResult,
@@ -37,6 +44,13 @@ export default function StreetViewer({
 }) {
   const { data, isError, isFetching } = useQuery(VIEWER_QUERY);
   const [isReady, setIsReady] = useState(false);
+  // On phones a ref stays bound to its first WebView, and has a method only once the page registers it.
+  const pageRef = useRef(null);
+  useImperativeHandle(ref, () => ({
+    panView: (offset) => pageRef.current?.panView?.(offset),
+    zoomView: (stepCount) => pageRef.current?.zoomView?.(stepCount),
+    faceDirection: (direction) => pageRef.current?.faceDirection?.(direction),
+  }));
   const reportResult = useEffectEvent((result) =>
     onImageResult(image.id, result),
   );
@@ -73,6 +87,7 @@ export default function StreetViewer({
       {!isPlain && data && (
         <data.ViewerPage
           {...pageProps}
+          ref={pageRef}
           dom={WEB_VIEW_PROPS}
           image={image}
           onReady={() => setIsReady(true)}

@@ -29,7 +29,7 @@ import StreetViewer from "./StreetViewer.js";
 const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.md;
 
 function getNotice(walk, motion) {
-  if (walk.hasFailedStep) {
+  if (walk.isOffline) {
     const action = { label: "Try again", onPress: walk.retryLoading };
     return { message: "You're offline", icon: "cloud-offline-outline", action };
   }
@@ -66,9 +66,8 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
   const [viewStore] = useState(() => createStore(() => ({ cone: null })));
   const [savedView, setSavedView] = useState(null);
 
-  // On phones a method exists only once the WebView has registered it.
   const faceDirection = (direction) =>
-    viewerRef.current?.faceDirection?.(direction);
+    viewerRef.current?.faceDirection(direction);
   const hasDirection = !isPlain && image.heading !== null;
   const motion = useMotionLook({
     isAvailable: hasDirection && image.kind === "panorama",
@@ -76,6 +75,7 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
     onDirection: faceDirection,
   });
   const steps = listSteps(image, images);
+  const arrows = layOutArrows(steps);
   const requestedImage = pendingImage ?? image;
 
   function handleOpenListing(id) {
@@ -86,11 +86,6 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
   function handleTitlePress() {
     motion.stopMotion();
     faceDirection({ heading: getBearingDegrees(image, listing), pitch: 0 });
-  }
-
-  function handlePan(offset) {
-    motion.stopMotion();
-    viewerRef.current?.panView?.(offset);
   }
 
   return (
@@ -110,14 +105,18 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
             preloadUrls={steps.map((step) => step.image.previewUrl)}
             overlay={{
               imageId: image.id,
-              places: listMarkedPlaces(image, listings, listing.id),
-              arrows: layOutArrows(steps),
+              places: listMarkedPlaces(image, listings, {
+                targetId: listing.id,
+                arrows,
+              }),
+              arrows,
               units,
               insets: {
                 top: insets.top + HEADER_HEIGHT,
                 bottom: INSET_SIZE + spacing.md,
               },
             }}
+            isOffline={walk.isOffline}
             hasKeyboardControl
             onImageResult={walk.handleImageResult}
             onViewConeChange={(cone) => viewStore.setState({ cone })}
@@ -148,8 +147,8 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
             />
             {!isPlain && (
               <LookControls
-                onPan={handlePan}
-                onZoom={(stepCount) => viewerRef.current?.zoomView?.(stepCount)}
+                viewerRef={viewerRef}
+                onManualTurn={motion.stopMotion}
               />
             )}
           </>

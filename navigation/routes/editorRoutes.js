@@ -17,6 +17,12 @@ export const EDITOR_ROUTES = [
     options: { title: "Content" },
   },
   {
+    name: "EditorStreetImage",
+    path: "editor/street-images/:id?",
+    component: createEditorScreen("EditorStreetImageScreen"),
+    options: { title: "Editor" },
+  },
+  {
     name: "EditorForm",
     path: "editor/:kind/:id?",
     component: createEditorScreen("EditorFormScreen"),

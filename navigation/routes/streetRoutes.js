@@ -1,4 +1,4 @@
-// Street View and the editor's form for street images.
+// Street View, which loads on demand.
 
 import { createLazyScreen } from "../createLazyScreen.js";
 

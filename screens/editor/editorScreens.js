@@ -2,3 +2,4 @@
 
 export { default as EditorContentScreen } from "./EditorContentScreen.js";
 export { default as EditorFormScreen } from "./EditorFormScreen.js";
+export { default as EditorStreetImageScreen } from "./EditorStreetImageScreen.js";

@@ -52,7 +52,7 @@ export default function ViewerOverlay({
 
   return (
     layout && (
-      <div className="street-layer street-overlay">
+      <div className="street-layer street-overlay" inert={!onOpenListing}>
         <LabelLayer
           frameStore={frameStore}
           area={layout.area}

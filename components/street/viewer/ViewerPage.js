@@ -27,6 +27,7 @@ export default function ViewerPage({
   defaultHeading,
   preloadUrls = [],
   overlay,
+  isOffline,
   hasKeyboardControl,
   onReady,
   onImageResult,
@@ -76,6 +77,13 @@ export default function ViewerPage({
   useEffect(() => {
     requestImage();
   }, [image.id, image.heading]);
+
+  // The renderers never repeat a failed download by themselves.
+  useEffect(() => {
+    if (!isOffline) {
+      controllerRef.current.reloadImage();
+    }
+  }, [isOffline]);
 
   const preloadJson = JSON.stringify(shownImageId ? preloadUrls : []);
   useEffect(() => {

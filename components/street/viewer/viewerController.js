@@ -55,17 +55,17 @@ export function createViewerController(container) {
     };
   }
 
-  /** Returns `{ heading, spanDegrees }` of what is on screen, or null when the image has no heading. */
+  /** Returns what is on screen, or null without a heading. `offsetDegrees` is measured from the image's center. */
   function getViewCone() {
     const camera = getCamera();
     if (!camera) {
       return null;
     }
     const { heading, lens } = camera;
+    const centerHeading = heading - getSpannedDegrees(lens.offsetX, lens);
     return {
-      heading: normalizeDegrees(
-        heading - getSpannedDegrees(lens.offsetX, lens),
-      ),
+      heading: normalizeDegrees(centerHeading),
+      offsetDegrees: centerHeading - current.image.heading,
       spanDegrees:
         2 *
         getSpannedDegrees(Math.min(lens.width, lens.pictureWidth) / 2, lens),
@@ -85,8 +85,14 @@ export function createViewerController(container) {
       direction: isSameFrame ? null : { heading, pitch: 0 },
       shouldFade: isSameFrame,
     });
-    current = { image, renderer, previewUrl };
+    current = { image, renderer, preview, previewUrl };
     URL.revokeObjectURL(previous?.previewUrl);
+  }
+
+  // A fade is never interrupted, so `current` is always what the renderer shows.
+  function enqueueDisplay(task) {
+    displayQueue = displayQueue.then(task).catch(() => "unsupported");
+    return displayQueue;
   }
 
   async function applyRequest(image, preview, defaultHeading) {
@@ -125,12 +131,15 @@ export function createViewerController(container) {
     async requestImage(image, defaultHeading) {
       requestedImage = image;
       const preview = await loadPreview(image.previewUrl).catch(() => null);
-      // A fade is never interrupted, so `current` is always what the renderer shows.
-      displayQueue = displayQueue
-        .then(() => applyRequest(image, preview, defaultHeading))
-        .catch(() => "unsupported");
-      return displayQueue;
+      return enqueueDisplay(() => applyRequest(image, preview, defaultHeading));
     },
+
+    reloadImage: () =>
+      enqueueDisplay(async () => {
+        if (current && current.image.id === requestedImage?.id) {
+          await displayImage(current.image, current.preview);
+        }
+      }),
 
     async destroy() {
       requestedImage = null;

@@ -6,6 +6,9 @@ import { parseCityDateTime } from "../../../utils/cityTime.js";
 import { getDeclinationDegrees } from "../../../utils/declination.js";
 import { INSTANT_SCHEMA } from "../../../utils/fieldSchemas.js";
 
+// About 1 cm.
+const COORDINATE_DECIMALS = 7;
+
 /** Reads an XMP string, an EXIF integer or an EXIF rational. Returns null unless it is finite. */
 function readNumber(tag) {
   const number = Array.isArray(tag?.value)
@@ -20,7 +23,12 @@ function readPixelCount(tag) {
 }
 
 function readPosition({ Latitude: lat, Longitude: lng }) {
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180
+    ? {
+        lat: Number(lat.toFixed(COORDINATE_DECIMALS)),
+        lng: Number(lng.toFixed(COORDINATE_DECIMALS)),
+      }
+    : null;
 }
 
 // A time without an offset is city time. Some cameras write ISO 8601 in place of the EXIF form.

@@ -6,7 +6,8 @@ import {
   MAX_STREET_PHOTO_BYTES,
   MAX_STREET_PHOTO_PIXELS,
 } from "../../../constants/limits.js";
-import { hasCoordinates, normalizeDegrees } from "../../../utils/geo.js";
+import { hasCoordinates } from "../../../utils/geo.js";
+import { roundHeading } from "../../../utils/streetCamera.js";
 import { HttpError } from "../httpError.js";
 import { processImage } from "../imageProcessor.js";
 import { writePhotoFiles } from "./photoFiles.js";
@@ -34,7 +35,7 @@ function buildRow(metadata, layout, fields) {
   const photoHeading =
     metadata.heading === null
       ? null
-      : normalizeDegrees(metadata.heading + layout.headingOffsetDegrees);
+      : roundHeading(metadata.heading + layout.headingOffsetDegrees);
   return {
     ...fields,
     ...metadata.position,
