@@ -2,19 +2,16 @@
 
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
-import { PaperProvider } from "react-native-paper";
+import { ThemeProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import ErrorBoundary from "./components/common/ErrorBoundary.js";
-import Icon from "./components/common/Icon.js";
 import SnackbarHost from "./components/common/SnackbarHost.js";
 import { ServicesContext } from "./context/ServicesContext.js";
 import { useAppStartup } from "./hooks/useAppStartup.js";
 import GuideNavigation from "./navigation/GuideNavigation.js";
 import { queryClient } from "./stores/queryClient.js";
 import { paperTheme } from "./theme/libraryThemes.js";
-
-const paperSettings = { icon: Icon };
 
 export default function App({ services }) {
   const isReady = useAppStartup();
@@ -26,13 +23,14 @@ export default function App({ services }) {
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider>
-          <PaperProvider theme={paperTheme} settings={paperSettings}>
+          {/* PaperProvider would also bundle the Material icon font, which no screen uses. */}
+          <ThemeProvider theme={paperTheme}>
             <StatusBar style="dark" />
             <ErrorBoundary>
               <GuideNavigation />
               <SnackbarHost />
             </ErrorBoundary>
-          </PaperProvider>
+          </ThemeProvider>
         </SafeAreaProvider>
       </QueryClientProvider>
     </ServicesContext>

@@ -1,13 +1,16 @@
 // Paseo's tokens in the theme formats of React Native Paper and React Navigation.
 
-import { DefaultTheme } from "@react-navigation/native";
-import { configureFonts, MD3LightTheme } from "react-native-paper";
+import { DefaultTheme as NavigationDefaults } from "@react-navigation/native";
+import {
+  configureFonts,
+  DefaultTheme as PaperDefaults,
+} from "react-native-paper";
 
 import { palette } from "./palette.js";
 import { fonts } from "./tokens.js";
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PaperDefaults,
   fonts: configureFonts({
     config: {
       fontFamily: fonts.regular,
@@ -16,7 +19,7 @@ export const paperTheme = {
     },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaults.colors,
     primary: palette.accent,
     onPrimary: palette.onAccent,
     primaryContainer: palette.accentTint,
@@ -33,9 +36,9 @@ export const paperTheme = {
 };
 
 export const navigationTheme = {
-  ...DefaultTheme,
+  ...NavigationDefaults,
   colors: {
-    ...DefaultTheme.colors,
+    ...NavigationDefaults.colors,
     primary: palette.accent,
     background: palette.page,
     card: palette.bar,

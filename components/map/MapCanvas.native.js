@@ -140,7 +140,7 @@ function MapCanvas({
     <MapView
       ref={mapViewRef}
       testID="map-view"
-      aria-label={label}
+      accessibilityLabel={label}
       style={styles.map}
       styleURL={engine.styleUrl}
       scaleBarEnabled={false}
