@@ -14,6 +14,7 @@ export default function PreviewCard({
   directions,
   onOpen,
   onDirections,
+  onStreetView,
   onClose,
 }) {
   return (
@@ -29,6 +30,7 @@ export default function PreviewCard({
               isSelected
               onPress={onDirections}
             />
+            <Pill label="Street View" onPress={onStreetView} />
           </View>
         )}
         <IconButton label="Close preview" icon="close" onPress={onClose} />

@@ -6,9 +6,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import GuideGate from "../../components/common/GuideGate.js";
 import StatusView from "../../components/common/StatusView.js";
 import SyncBanner from "../../components/common/SyncBanner.js";
+import DealCarousel from "../../components/deals/DealCarousel.js";
 import HomeHeader from "../../components/home/HomeHeader.js";
+import LookAroundButton from "../../components/home/LookAroundButton.js";
 import NearbyPlaces from "../../components/home/NearbyPlaces.js";
+import SearchButton from "../../components/home/SearchButton.js";
 import TileRow from "../../components/home/TileRow.js";
+import WeatherStrip from "../../components/weather/WeatherStrip.js";
 import { CATEGORIES, CATEGORY_KEYS } from "../../constants/categories.js";
 import { useListings } from "../../hooks/useGuide.js";
 import { useGuideRefresh } from "../../hooks/useGuideRefresh.js";
@@ -16,16 +20,28 @@ import { artworkColors } from "../../theme/palette.js";
 import { columnStyle, spacing } from "../../theme/tokens.js";
 
 function GuideSections({ navigation }) {
-  const tiles = CATEGORY_KEYS.map((category) => ({
+  const categoryTiles = CATEGORY_KEYS.map((category) => ({
     ...CATEGORIES[category],
     tone: category,
     onPress: () => navigation.navigate("Category", { category }),
   }));
+  const eventsTile = {
+    label: "Events",
+    icon: "calendar",
+    tone: "event",
+    onPress: () => navigation.navigate("Events"),
+  };
 
   return (
     <>
       <SyncBanner />
-      <TileRow tiles={tiles} />
+      <SearchButton onPress={() => navigation.navigate("Search")} />
+      <TileRow tiles={[...categoryTiles, eventsTile]} />
+      <LookAroundButton onPress={() => navigation.navigate("Ar")} />
+      <DealCarousel
+        onOpenDeal={({ id }) => navigation.navigate("Deal", { id })}
+        onSeeAll={() => navigation.navigate("Deals")}
+      />
       <NearbyPlaces
         onOpenListing={({ id }) => navigation.navigate("Listing", { id })}
         onMoveTo={() => navigation.navigate("MoveTo")}
@@ -48,7 +64,9 @@ export default function HomeScreen({ navigation }) {
           <RefreshControl refreshing={isRefreshing} onRefresh={refreshGuide} />
         }
       >
-        <HomeHeader />
+        <HomeHeader>
+          <WeatherStrip onPress={() => navigation.navigate("Weather")} />
+        </HomeHeader>
         <View style={styles.content}>
           <GuideGate kind="listings">
             {hasListings ? (

@@ -8,10 +8,11 @@ import MissingEntry from "../../components/common/MissingEntry.js";
 import TextButton from "../../components/common/TextButton.js";
 import Typography from "../../components/common/Typography.js";
 import AmenityList from "../../components/listing/AmenityList.js";
+import DealLink from "../../components/listing/DealLink.js";
 import ListingFacts from "../../components/listing/ListingFacts.js";
 import ListingHeading from "../../components/listing/ListingHeading.js";
 import PinMap from "../../components/map/PinMap.js";
-import { useListing } from "../../hooks/useGuide.js";
+import { useDeals, useListing } from "../../hooks/useGuide.js";
 import { openLink, shareListing } from "../../stores/linkActions.js";
 import { palette } from "../../theme/palette.js";
 import { hasCoordinates } from "../../utils/geo.js";
@@ -22,6 +23,7 @@ const OSM_COPYRIGHT_URL = "https://www.openstreetmap.org/copyright";
 export default function ListingScreen({ navigation, route }) {
   const { id } = route.params;
   const listing = useListing(id);
+  const deals = useDeals().filter((deal) => deal.listingId === id);
   if (!listing) {
     return <MissingEntry />;
   }
@@ -32,6 +34,16 @@ export default function ListingScreen({ navigation, route }) {
       icon: "navigate",
       onPress: () =>
         navigation.navigate("Directions", { targetType: "listing", id }),
+    },
+    {
+      label: "Street View",
+      icon: "eye-outline",
+      onPress: () => navigation.navigate("Street", { listingId: id }),
+    },
+    {
+      label: "AR",
+      icon: "scan",
+      onPress: () => navigation.navigate("Ar", { listingId: id }),
     },
   ];
 
@@ -60,6 +72,13 @@ export default function ListingScreen({ navigation, route }) {
     >
       <ListingHeading listing={listing} />
       {hasCoordinates(listing) && <ActionRow actions={locationActions} />}
+      {deals.map((deal) => (
+        <DealLink
+          key={deal.id}
+          deal={deal}
+          onPress={() => navigation.navigate("Deal", { id: deal.id })}
+        />
+      ))}
       {Boolean(listing.description) && (
         <Typography>{listing.description}</Typography>
       )}

@@ -4,6 +4,7 @@ import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import Card from "../../components/common/Card.js";
+import IconButton from "../../components/common/IconButton.js";
 import TextButton from "../../components/common/TextButton.js";
 import FilterSummary from "../../components/listing/FilterSummary.js";
 import CategoryPills from "../../components/map/CategoryPills.js";
@@ -67,6 +68,9 @@ export default function CityMapScreen({ navigation, route }) {
       directions={directions}
       onOpen={({ id }) => navigation.navigate("Listing", { id })}
       onDirections={() => setSelection({ ...selection, isRouting: true })}
+      onStreetView={() =>
+        navigation.navigate("Street", { listingId: previewListing.id })
+      }
       onClose={clearSelection}
     />
   );
@@ -80,6 +84,14 @@ export default function CityMapScreen({ navigation, route }) {
         directions={directions}
         header={header}
         card={card}
+        extraButton={
+          <IconButton
+            label="Look around in AR"
+            icon="scan"
+            isFloating
+            onPress={() => navigation.navigate("Ar")}
+          />
+        }
         onPinsPress={selectPins}
         onPress={clearSelection}
       />
