@@ -1,10 +1,9 @@
 // Search and place lookup. Each call first applies the database's changes to the indexes it reads.
 
+import { MAX_RESULTS_PER_TYPE } from "../../constants/search.js";
 import { createContentIndex } from "./search/contentIndex.js";
 import { createGazetteerIndex } from "./search/gazetteerIndex.js";
 import { lookUpPlaces } from "./search/placeLookup.js";
-
-const MAX_RESULTS_PER_TYPE = 50;
 
 function findEntries(index, query, options) {
   return index

@@ -135,6 +135,17 @@ describe("planImport", () => {
     expect(planImport(features.toReversed()).listings).to.deep.equal(listings);
   });
 
+  it("pairs a corner building's house numbers with its streets", () => {
+    const tags = {
+      "addr:housenumber": "11;39",
+      "addr:street": "Heron Lane;Egret Road",
+    };
+    const { gazetteerEntries } = planImport([buildFeature("way/1", tags)]);
+    expect(
+      gazetteerEntries.map(({ houseNumber, name }) => `${houseNumber} ${name}`),
+    ).to.deep.equal(["11 Heron Lane", "39 Egret Road"]);
+  });
+
   it("keeps two branches of a chain", () => {
     const features = [
       buildFeature("node/1", CAFE_TAGS),

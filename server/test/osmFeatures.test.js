@@ -53,6 +53,11 @@ describe("readGeoJsonFeatures", () => {
     ).to.equal("A B\ufffd");
   });
 
+  it("reads coordinates written as text", () => {
+    const geometry = { type: "Point", coordinates: ["-119.7", "34.42"] };
+    expect(readFeature({ geometry }).point).to.deep.equal(CENTER);
+  });
+
   it("locates a polygon at the center of its bounding box", () => {
     expect(
       readFeature({ geometry: { type: "Polygon", coordinates: [COORDINATES] } })

@@ -39,18 +39,22 @@ function buildPlaceEntry({ osmRef, tags, point }) {
   };
 }
 
+/** A building may list several house numbers, on one street or each on its own. */
 function buildAddressEntries({ tags, point }) {
-  const streetName = tags["addr:street"];
-  const houseNumbers = streetName
-    ? splitTagValues(tags["addr:housenumber"])
-    : [];
-  return houseNumbers.map((houseNumber) => ({
-    id: getAddressId(streetName, houseNumber),
-    kind: "address",
-    name: streetName,
-    houseNumber,
-    ...point,
-  }));
+  const streetNames = splitTagValues(tags["addr:street"]);
+  if (streetNames.length === 0) {
+    return [];
+  }
+  return splitTagValues(tags["addr:housenumber"]).map((houseNumber, index) => {
+    const name = streetNames[index] ?? streetNames[0];
+    return {
+      id: getAddressId(name, houseNumber),
+      kind: "address",
+      name,
+      houseNumber,
+      ...point,
+    };
+  });
 }
 
 function buildStreetEntry({ tags, point }) {

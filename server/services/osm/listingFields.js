@@ -49,12 +49,13 @@ function getContactValue(tags, key, separatorPattern) {
 
 /** Returns "12 State Street #B", or null without a street. */
 export function formatAddress(tags) {
-  if (!tags["addr:street"]) {
+  const [streetName] = splitTagValues(tags["addr:street"]);
+  if (!streetName) {
     return null;
   }
   const [houseNumber] = splitTagValues(tags["addr:housenumber"]);
   const unit = tags["addr:unit"]?.replace(/^(#|suite |ste |unit )?/i, "#");
-  return [houseNumber, tags["addr:street"], unit].filter(Boolean).join(" ");
+  return [houseNumber, streetName, unit].filter(Boolean).join(" ");
 }
 
 /** Returns `{ fields, warnings }`. A field that the tags do not give is null. */

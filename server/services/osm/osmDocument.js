@@ -2,14 +2,17 @@
 
 import { z } from "zod";
 
-const ANY_OBJECT = z.looseObject({});
+import { allowNumericText } from "../../../utils/fieldSchemas.js";
+
+const OBJECT_SCHEMA = z.looseObject({});
+const ID_SCHEMA = allowNumericText(z.number());
 
 export const GEOJSON_SCHEMA = z.object({
   features: z.array(
     z.object({
       id: z.unknown().optional(),
-      properties: ANY_OBJECT.nullish(),
-      geometry: ANY_OBJECT.nullish(),
+      properties: OBJECT_SCHEMA.nullish(),
+      geometry: OBJECT_SCHEMA.nullish(),
     }),
   ),
 });
@@ -18,13 +21,13 @@ export const OVERPASS_SCHEMA = z.object({
   elements: z.array(
     z.looseObject({
       type: z.string(),
-      id: z.number(),
-      tags: ANY_OBJECT.optional(),
-      nodes: z.array(z.number()).optional(),
+      id: ID_SCHEMA,
+      tags: OBJECT_SCHEMA.optional(),
+      nodes: z.array(ID_SCHEMA).optional(),
       members: z
-        .array(z.looseObject({ type: z.string(), ref: z.number() }))
+        .array(z.looseObject({ type: z.string(), ref: ID_SCHEMA }))
         .optional(),
-      geometry: z.array(ANY_OBJECT.nullable()).optional(),
+      geometry: z.array(OBJECT_SCHEMA.nullable()).optional(),
     }),
   ),
   // Overpass reports a timeout or exhausted memory here, with status 200 and incomplete elements.

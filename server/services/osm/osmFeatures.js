@@ -3,14 +3,17 @@
 
 import { z } from "zod";
 
+import {
+  LATITUDE_SCHEMA,
+  LONGITUDE_SCHEMA,
+} from "../../../utils/fieldSchemas.js";
 import { parseOsmRef } from "../../../utils/osmRef.js";
 
 const OSM_TYPES_BY_INITIAL = { n: "node", w: "way", r: "relation" };
 const COORDINATE_DECIMALS = 7;
-const POINT_SCHEMA = z.object({
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
-});
+const VERTICES_SCHEMA = z
+  .array(z.object({ lat: LATITUDE_SCHEMA, lng: LONGITUDE_SCHEMA }))
+  .min(1);
 
 function getMidrange(values) {
   const minimum = values.reduce((first, second) => Math.min(first, second));
@@ -19,11 +22,9 @@ function getMidrange(values) {
 }
 
 /** Returns a line's middle vertex, which lies on it, or the center of any other shape's bounding box. */
-function getRepresentativePoint(vertices, isLine) {
-  if (
-    vertices.length === 0 ||
-    !vertices.every((vertex) => POINT_SCHEMA.safeParse(vertex).success)
-  ) {
+function getRepresentativePoint(sourceVertices, isLine) {
+  const { data: vertices } = VERTICES_SCHEMA.safeParse(sourceVertices);
+  if (!vertices) {
     return null;
   }
   if (isLine) {

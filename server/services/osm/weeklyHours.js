@@ -1,13 +1,9 @@
 // Applies parsed `opening_hours` rules in order and returns a listing's `hours`.
 
 import { WEEKDAY_KEYS } from "../../../constants/content.js";
+import { parseMinuteOfDay } from "../../../utils/hours.js";
 
 const MINUTES_PER_DAY = 1440;
-
-function parseMinutes(time) {
-  const [hour, minute] = time.split(":").map(Number);
-  return hour * 60 + minute;
-}
 
 function formatMinutes(minutes) {
   return [Math.floor(minutes / 60), minutes % 60]
@@ -17,7 +13,7 @@ function formatMinutes(minutes) {
 
 /** Returns minutes after the opening day's midnight, so `end` exceeds 1440 for an overnight range. */
 function parseTimeRange(timeRange) {
-  const [start, end] = timeRange.split("-").map(parseMinutes);
+  const [start, end] = timeRange.split("-").map(parseMinuteOfDay);
   return { start, end: end <= start ? end + MINUTES_PER_DAY : end };
 }
 

@@ -1,0 +1,55 @@
+// Searches places and events as the visitor types.
+
+import { useState } from "react";
+import { Keyboard, StyleSheet } from "react-native";
+
+import Screen from "../../components/common/Screen.js";
+import SearchField from "../../components/common/SearchField.js";
+import SearchResults from "../../components/search/SearchResults.js";
+import SearchSuggestions from "../../components/search/SearchSuggestions.js";
+import { usePositionRequest } from "../../hooks/useOrigin.js";
+import { spacing } from "../../theme/tokens.js";
+
+export default function SearchScreen({ navigation }) {
+  const [text, setText] = useState("");
+  usePositionRequest();
+
+  function openEntry(routeName, { id }) {
+    Keyboard.dismiss();
+    navigation.navigate(routeName, { id });
+  }
+
+  function handleSuggestion(suggestion) {
+    Keyboard.dismiss();
+    setText(suggestion);
+  }
+
+  return (
+    <Screen title="Search">
+      <SearchField
+        label="Search places and events"
+        autoFocus
+        value={text}
+        style={styles.field}
+        onChangeText={setText}
+      />
+      {text.trim() === "" ? (
+        <SearchSuggestions onSelect={handleSuggestion} />
+      ) : (
+        <SearchResults
+          text={text}
+          onOpenListing={(listing) => openEntry("Listing", listing)}
+          onOpenEvent={(event) => openEntry("Event", event)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
+  },
+});
