@@ -2,11 +2,21 @@
 
 import multer, { memoryStorage } from "multer";
 
-import { BYTES_PER_KB } from "../../constants/limits.js";
+import { BYTES_PER_KB, BYTES_PER_MB } from "../../constants/limits.js";
 import { HttpError } from "../services/httpError.js";
 import { createFileTooLargeError } from "../services/imageProcessor.js";
 
 const FORM_LIMITS = { files: 1, fields: 20, fieldSize: 16 * BYTES_PER_KB };
+const MAX_FORM_OVERHEAD_BYTES = BYTES_PER_MB;
+
+/** Under `Connection: close`, an early reply would reset the socket before the client had read it. */
+function canRefuseBeforeReading(request, maxBytes) {
+  return (
+    Number(request.get("Content-Length")) >
+      maxBytes + MAX_FORM_OVERHEAD_BYTES &&
+    request.get("Connection") !== "close"
+  );
+}
 
 /** Returns middleware that sets `request.file.buffer` from the field `photo`, and `request.body` from the text fields. */
 export function receivePhoto(maxBytes) {
@@ -16,6 +26,9 @@ export function receivePhoto(maxBytes) {
   }).single("photo");
 
   return (request, response, next) => {
+    if (canRefuseBeforeReading(request, maxBytes)) {
+      throw createFileTooLargeError(maxBytes);
+    }
     parseForm(request, response, (error) => {
       if (error?.code === "LIMIT_FILE_SIZE") {
         next(createFileTooLargeError(maxBytes));

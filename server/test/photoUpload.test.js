@@ -147,6 +147,13 @@ describe("POST /photos", () => {
     await expectRefusal(uploadBuffer(buffer), 413, "25 MB");
   });
 
+  it("refuses a declared length far over the limit without waiting for the body", async () => {
+    const request = api.editor
+      .post("/photos")
+      .set({ Connection: "keep-alive", "Content-Length": 2 * MAX_PHOTO_BYTES });
+    await expectRefusal(request, 413, "25 MB");
+  });
+
   it("accepts exactly 110 megapixels", async () => {
     await uploadBuffer(await createGrayJpeg(11_000, 10_000)).expect(201);
   });
