@@ -95,6 +95,7 @@ describe("planImport", () => {
       "Private or closed",
       buildFeature("node/1", { ...CAFE_TAGS, access: "private" }),
     ],
+    ["Generic name", buildFeature("node/1", { ...CAFE_TAGS, name: "Café" })],
     ["No OpenStreetMap id", buildFeature(null, CAFE_TAGS)],
     [
       "Name too short or too long",

@@ -11,6 +11,13 @@ import { classifyTags } from "./subcategories.js";
 // A business is often mapped several times: as a node, and as each of its buildings.
 const SAME_POSITION_RADIUS_METERS = 30;
 const SAME_ADDRESS_RADIUS_METERS = 250;
+const GENERIC_NAMES = [
+  "gift shop",
+  "information",
+  "kiosk",
+  "mural",
+  "snack bar",
+];
 const FEATURE_TYPE_KEYS = [
   "attraction",
   "shop",
@@ -32,6 +39,13 @@ function describeFeature({ osmRef, tags }) {
 function describeFeatureType({ tags }) {
   const key = FEATURE_TYPE_KEYS.find((typeKey) => typeKey in tags);
   return key ? `${key}=${tags[key]}` : "other";
+}
+
+/** Mappers sometimes put a label such as "Picnic Area" in `name`. */
+function hasGenericName({ tags }) {
+  return [...GENERIC_NAMES, classifyTags(tags).subcategory].includes(
+    foldText(tags.name),
+  );
 }
 
 function isClosedToVisitors({ tags }) {
@@ -63,6 +77,11 @@ const SKIP_RULES = [
     reason: "Not a place for visitors",
     appliesTo: ({ tags }) => !classifyTags(tags).category,
     describe: describeFeatureType,
+  },
+  {
+    reason: "Generic name",
+    appliesTo: hasGenericName,
+    describe: describeFeature,
   },
   {
     reason: "Private or closed",

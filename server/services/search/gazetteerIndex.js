@@ -63,7 +63,7 @@ export function createGazetteerIndex(gazetteerModel) {
   }
 
   function addImportedEntry(row) {
-    const entry = { ...row, isApproximate: false };
+    const entry = { ...row, isApproximate: row.kind === "neighborhood" };
     if (entry.kind === "address") {
       addressesById.set(entry.id, entry);
       addApproximateStreet(entry);

@@ -10,6 +10,8 @@ const MAX_PLACE_COUNT = 10;
 const MAX_CANDIDATE_COUNT = 3 * MAX_PLACE_COUNT;
 // Between the costs of a prefix match and a fuzzy match.
 const OTHER_STREET_TYPE_COST = 5;
+// Keeps prefix matches beside an exact match, and drops fuzzy matches beside either.
+const MAX_COST_ABOVE_BEST = 3;
 const SAME_PLACE_RADIUS_METERS = 50;
 const APPROXIMATE_RADIUS_METERS = 1500;
 
@@ -165,8 +167,9 @@ export function lookUpPlaces(indexes, query) {
   } else if (hits.length === 0) {
     hits = findNameHits(indexes, address.streetText);
   }
+  hits.sort(compareHits);
   const entries = hits
-    .sort(compareHits)
+    .filter(({ cost }) => cost - hits[0].cost <= MAX_COST_ABOVE_BEST)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ entry }) => entry);
   return mergeSamePlaces(entries).slice(0, MAX_PLACE_COUNT).map(toPlaceItem);

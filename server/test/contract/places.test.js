@@ -91,7 +91,7 @@ for (const storageType of STORAGE_TYPES) {
       const labels = (await findPlaces("100 Carrillo")).map(
         ({ label }) => label,
       );
-      expect(labels.slice(0, 2)).to.have.members([
+      expect(labels).to.have.members([
         "100 East Carrillo Street",
         "100 West Carrillo Street",
       ]);
@@ -159,6 +159,16 @@ for (const storageType of STORAGE_TYPES) {
           isApproximate: true,
         },
       ]);
+    });
+
+    it("marks an imported neighborhood as approximate", async () => {
+      await importFeatures(backend, [
+        buildFeature("node/6", { name: "Egret Flats", place: "neighbourhood" }),
+      ]);
+      expect((await findPlaces("egret flats"))[0]).to.include({
+        kind: "neighborhood",
+        isApproximate: true,
+      });
     });
 
     it("lists an imported, published place once, with its osmRef", async () => {
