@@ -1,26 +1,6 @@
 // Scenes of shops and their goods.
 
-import {
-  BLUE,
-  BROWN,
-  CLAY,
-  CORAL,
-  CREAM,
-  GLASS,
-  GOLD,
-  INK,
-  LEAF,
-  LIME,
-  MAGENTA,
-  NAVY,
-  ORANGE,
-  PINE,
-  SHADOW,
-  TAN,
-  TEAL,
-  VIOLET,
-  WOOD,
-} from "./colors.js";
+import * as colors from "./colors.js";
 import {
   drawArcade,
   drawBuilding,
@@ -31,19 +11,17 @@ import {
   drawPottedPlant,
   drawSky,
 } from "./scenery.js";
-import {
-  drawArch,
-  drawCircle,
-  drawEllipse,
-  drawRect,
-  fillPath,
-  mirrorShapes,
-  repeatShapes,
-  strokePath,
-  transformShapes,
-} from "./shapes.js";
+import * as svg from "./shapes.js";
 
-const PRODUCT_COLORS = [CLAY, GOLD, NAVY, CORAL, LEAF, CREAM, BLUE];
+const PRODUCT_COLORS = [
+  colors.CLAY,
+  colors.GOLD,
+  colors.NAVY,
+  colors.CORAL,
+  colors.LEAF,
+  colors.CREAM,
+  colors.BLUE,
+];
 
 function getProductColor(index) {
   return PRODUCT_COLORS[index % PRODUCT_COLORS.length];
@@ -51,9 +29,9 @@ function getProductColor(index) {
 
 function drawAwning(x, y, stripeCount, color) {
   return [
-    drawRect(x + 4, y + 20, stripeCount * 24 - 8, 28, SHADOW),
-    repeatShapes(stripeCount, (index) =>
-      fillPath(
+    svg.drawRect(x + 4, y + 20, stripeCount * 24 - 8, 28, colors.SHADOW),
+    svg.repeatShapes(stripeCount, (index) =>
+      svg.fillPath(
         `M${x + index * 24} ${y}h24v28a12 12 0 0 1-24 0z`,
         index % 2 === 0 ? color : "#FBEBD0",
       ),
@@ -70,11 +48,11 @@ function drawStorefront(lighting) {
       { x: 128, y: 86, count: 4, pitch: 40, height: 32 },
       lighting.window,
     ),
-    drawRect(102, 160, 124, 76, lighting.window),
-    drawRect(246, 160, 52, 98, WOOD),
-    drawRect(254, 168, 36, 50, lighting.window),
-    repeatShapes(4, (index) =>
-      drawRect(
+    svg.drawRect(102, 160, 124, 76, lighting.window),
+    svg.drawRect(246, 160, 52, 98, colors.WOOD),
+    svg.drawRect(254, 168, 36, 50, lighting.window),
+    svg.repeatShapes(4, (index) =>
+      svg.drawRect(
         112 + index * 28,
         204 + (index % 2) * 10,
         20,
@@ -83,9 +61,9 @@ function drawStorefront(lighting) {
         5,
       ),
     ),
-    drawRect(98, 234, 132, 24, lighting.accent),
-    repeatShapes(6, (index) =>
-      fillPath(`M${109 + index * 22} 239l7 7-7 7-7-7z`, CREAM),
+    svg.drawRect(98, 234, 132, 24, lighting.accent),
+    svg.repeatShapes(6, (index) =>
+      svg.fillPath(`M${109 + index * 22} 239l7 7-7 7-7-7z`, colors.CREAM),
     ),
     drawAwning(92, 134, 9, lighting.accent),
     drawGround(258, lighting.sand),
@@ -97,16 +75,16 @@ function drawStorefront(lighting) {
 function drawBooks(lighting) {
   return [
     drawGround(0, lighting.room),
-    drawArch(70, 16, 260, 290, lighting.halo),
+    svg.drawArch(70, 16, 260, 290, lighting.halo),
     [
       [134, 108, 7],
       [250, 84, 11],
     ].map(([shelfY, left, bookCount], shelfIndex) => [
-      repeatShapes(bookCount, (index) => {
+      svg.repeatShapes(bookCount, (index) => {
         const height = 60 + ((index * 7 + shelfIndex * 3) % 5) * 6;
         const x = left + index * 21;
         return [
-          drawRect(
+          svg.drawRect(
             x,
             shelfY - height,
             19,
@@ -114,11 +92,11 @@ function drawBooks(lighting) {
             getProductColor(index + shelfIndex * 2),
             2,
           ),
-          drawRect(x + 4, shelfY - height + 10, 11, 4, TAN),
-          drawRect(x + 4, shelfY - 14, 11, 2, TAN),
+          svg.drawRect(x + 4, shelfY - height + 10, 11, 4, colors.TAN),
+          svg.drawRect(x + 4, shelfY - 14, 11, 2, colors.TAN),
         ];
       }),
-      drawRect(56, shelfY, 288, 10, WOOD, 3),
+      svg.drawRect(56, shelfY, 288, 10, colors.WOOD, 3),
     ]),
     drawPottedPlant(286, 134, 0.9),
   ];
@@ -127,27 +105,30 @@ function drawBooks(lighting) {
 function drawPottery(lighting) {
   return [
     drawCounter(lighting),
-    strokePath(
+    svg.strokePath(
       "M180 104c-40-10-40 30-24 38M220 104c40-10 40 30 24 38",
-      CLAY,
+      colors.CLAY,
       7,
     ),
-    fillPath("M176 232q-62-76 4-118V88l-8-12h56l-8 12v26q66 42 4 118z", CLAY),
-    strokePath(
+    svg.fillPath(
+      "M176 232q-62-76 4-118V88l-8-12h56l-8 12v26q66 42 4 118z",
+      colors.CLAY,
+    ),
+    svg.strokePath(
       "M156 168l11-12 11 12 11-12 11 12 11-12 11 12 11-12 11 12M158 184h84",
-      CREAM,
+      colors.CREAM,
       3.5,
     ),
-    fillPath("M84 232q-22-44 10-66v-26h20v26q32 22 10 66z", CREAM),
-    [88, 104, 120].map((x) => drawCircle(x, 200, 5, BLUE)),
-    strokePath("M104 140q-2-30-14-52", PINE, 2),
+    svg.fillPath("M84 232q-22-44 10-66v-26h20v26q32 22 10 66z", colors.CREAM),
+    [88, 104, 120].map((x) => svg.drawCircle(x, 200, 5, colors.BLUE)),
+    svg.strokePath("M104 140q-2-30-14-52", colors.PINE, 2),
     [
       [84, 92],
       [104, 102],
       [90, 116],
-    ].map(([x, y]) => drawEllipse(x, y, 9, 5, LEAF)),
-    fillPath("M254 190h88q-2 32-28 42h-32q-26-10-28-42z", NAVY),
-    strokePath("M266 204h64", GOLD, 4),
+    ].map(([x, y]) => svg.drawEllipse(x, y, 9, 5, colors.LEAF)),
+    svg.fillPath("M254 190h88q-2 32-28 42h-32q-26-10-28-42z", colors.NAVY),
+    svg.strokePath("M266 204h64", colors.GOLD, 4),
   ];
 }
 
@@ -157,24 +138,26 @@ function drawClothing(lighting) {
   const dressPath = "M-16 0h7q9 16 18 0h7l2 46 24 92h-84l24-92z";
   return [
     drawGround(0, lighting.room),
-    drawCircle(200, 156, 126, lighting.halo),
-    drawGround(256, TAN),
-    strokePath("M66 268V62h268v206M50 268h32m236 0h32", BROWN, 5),
+    svg.drawCircle(200, 156, 126, lighting.halo),
+    drawGround(256, colors.TAN),
+    svg.strokePath("M66 268V62h268v206M50 268h32m236 0h32", colors.BROWN, 5),
     [
-      [122, shirtPath, CREAM],
+      [122, shirtPath, colors.CREAM],
       [278, shirtPath, lighting.accent],
-      [200, dressPath, CORAL],
+      [200, dressPath, colors.CORAL],
     ].map(([x, pathData, color]) =>
-      transformShapes({ x, y: 86 }, [
-        strokePath("M0-26v16l-26 16h52L0-10", WOOD, 2.5),
-        fillPath(pathData, color),
-        repeatShapes(4, (index) => drawCircle(0, 22 + index * 18, 2, GOLD)),
+      svg.transformShapes({ x, y: 86 }, [
+        svg.strokePath("M0-26v16l-26 16h52L0-10", colors.WOOD, 2.5),
+        svg.fillPath(pathData, color),
+        svg.repeatShapes(4, (index) =>
+          svg.drawCircle(0, 22 + index * 18, 2, colors.GOLD),
+        ),
       ]),
     ),
-    drawRect(181, 128, 38, 7, CREAM),
-    drawArch(100, 236, 44, 28, GOLD),
-    drawRect(100, 254, 44, 7, CLAY),
-    drawEllipse(122, 265, 42, 6, GOLD),
+    svg.drawRect(181, 128, 38, 7, colors.CREAM),
+    svg.drawArch(100, 236, 44, 28, colors.GOLD),
+    svg.drawRect(100, 254, 44, 7, colors.CLAY),
+    svg.drawEllipse(122, 265, 42, 6, colors.GOLD),
     drawPottedPlant(368, 274, 1.1),
   ];
 }
@@ -184,23 +167,33 @@ function drawMarket(lighting) {
     drawSky(lighting, 360),
     drawMountains(lighting, 20),
     drawGround(244, lighting.sand),
-    strokePath("M80 90v176M320 90v176", BROWN, 6),
-    fillPath("M68 76l30-32h204l30 32z", lighting.accent),
+    svg.strokePath("M80 90v176M320 90v176", colors.BROWN, 6),
+    svg.fillPath("M68 76l30-32h204l30 32z", lighting.accent),
     drawAwning(68, 76, 11, lighting.accent),
-    [ORANGE, LIME, CLAY].map((color, crateIndex) =>
-      transformShapes({ x: 90 + crateIndex * 75, y: 190 }, [
+    [colors.ORANGE, colors.LIME, colors.CLAY].map((color, crateIndex) =>
+      svg.transformShapes({ x: 90 + crateIndex * 75, y: 190 }, [
         [4, 3, 2].map((fruitCount, row) =>
-          repeatShapes(fruitCount, (index) => [
-            drawCircle(11 + row * 8 + index * 16, -5 - row * 13, 8.5, color),
-            drawCircle(9 + row * 8 + index * 16, -8 - row * 13, 2, GLASS),
+          svg.repeatShapes(fruitCount, (index) => [
+            svg.drawCircle(
+              11 + row * 8 + index * 16,
+              -5 - row * 13,
+              8.5,
+              color,
+            ),
+            svg.drawCircle(
+              9 + row * 8 + index * 16,
+              -8 - row * 13,
+              2,
+              colors.GLASS,
+            ),
           ]),
         ),
-        drawRect(0, 0, 70, 28, TAN, 2),
-        drawRect(23, 7, 24, 14, CREAM, 2),
+        svg.drawRect(0, 0, 70, 28, colors.TAN, 2),
+        svg.drawRect(23, 7, 24, 14, colors.CREAM, 2),
       ]),
     ),
-    drawRect(72, 218, 256, 48, WOOD, 3),
-    strokePath("M76 234h248M76 250h248", SHADOW, 2),
+    svg.drawRect(72, 218, 256, 48, colors.WOOD, 3),
+    svg.strokePath("M76 234h248M76 250h248", colors.SHADOW, 2),
     drawPottedPlant(40, 272, 1),
   ];
 }
@@ -209,11 +202,11 @@ function drawFlowers(lighting) {
   return [
     drawCounter(lighting),
     [
-      [106, 0.8, VIOLET],
-      [294, 0.8, MAGENTA],
-      [200, 1.15, ORANGE],
+      [106, 0.8, colors.VIOLET],
+      [294, 0.8, colors.MAGENTA],
+      [200, 1.15, colors.ORANGE],
     ].map(([x, scale, color]) =>
-      transformShapes({ x, y: 232, scale }, [
+      svg.transformShapes({ x, y: 232, scale }, [
         [
           [-36, -104],
           [36, -106],
@@ -221,18 +214,21 @@ function drawFlowers(lighting) {
           [18, -142],
           [0, -102],
         ].map(([headX, headY]) => [
-          strokePath(`M0-50Q0-80 ${headX} ${headY}`, PINE, 2.5),
-          repeatShapes(6, (index) =>
-            transformShapes(
+          svg.strokePath(`M0-50Q0-80 ${headX} ${headY}`, colors.PINE, 2.5),
+          svg.repeatShapes(6, (index) =>
+            svg.transformShapes(
               { x: headX, y: headY, degrees: index * 60 },
-              drawCircle(0, -10, 7, color),
+              svg.drawCircle(0, -10, 7, color),
             ),
           ),
-          drawCircle(headX, headY, 6, CREAM),
+          svg.drawCircle(headX, headY, 6, colors.CREAM),
         ]),
-        mirrorShapes(0, fillPath("M-4-58q-30 0-38-24q30-2 38 24z", LEAF)),
-        fillPath("M-28-60h56l-7 60h-42z", NAVY),
-        drawRect(-26, -46, 52, 5, CREAM),
+        svg.mirrorShapes(
+          0,
+          svg.fillPath("M-4-58q-30 0-38-24q30-2 38 24z", colors.LEAF),
+        ),
+        svg.fillPath("M-28-60h56l-7 60h-42z", colors.NAVY),
+        svg.drawRect(-26, -46, 52, 5, colors.CREAM),
       ]),
     ),
   ];
@@ -242,14 +238,19 @@ function drawRecords(lighting) {
   return [
     drawCounter(lighting),
     [76, 62, 61, 50, 49].map((radius, index) =>
-      drawCircle(252, 154, radius, index % 2 === 0 ? INK : "#5A6266"),
+      svg.drawCircle(
+        252,
+        154,
+        radius,
+        index % 2 === 0 ? colors.INK : "#5A6266",
+      ),
     ),
-    drawCircle(252, 154, 26, CORAL),
-    drawCircle(252, 154, 4, CREAM),
-    drawRect(76, 74, 158, 158, CREAM, 3),
-    drawCircle(186, 122, 26, GOLD),
-    fillPath("M84 224v-44q14-62 66-52q-28 14-14 42t90 14v40z", TEAL),
-    fillPath("M84 224v-16q36-20 70-4t72-2v22z", NAVY),
+    svg.drawCircle(252, 154, 26, colors.CORAL),
+    svg.drawCircle(252, 154, 4, colors.CREAM),
+    svg.drawRect(76, 74, 158, 158, colors.CREAM, 3),
+    svg.drawCircle(186, 122, 26, colors.GOLD),
+    svg.fillPath("M84 224v-44q14-62 66-52q-28 14-14 42t90 14v40z", colors.TEAL),
+    svg.fillPath("M84 224v-16q36-20 70-4t72-2v22z", colors.NAVY),
   ];
 }
 
