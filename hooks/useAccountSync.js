@@ -6,17 +6,21 @@ import { useEffect } from "react";
 import { setApiHandlers } from "../services/apiClient.js";
 import { startAccountSync } from "../stores/accountSync.js";
 import { enqueueChangedPreferences } from "../stores/preferenceSync.js";
-import { getToken, saveToken } from "../stores/sessionStore.js";
+import {
+  followExternalToken,
+  getToken,
+  saveToken,
+} from "../stores/sessionStore.js";
 import { useSettingsStore } from "../stores/settingsStore.js";
 
 export function useAccountSync() {
   const navigation = useNavigation();
 
   useEffect(() => {
-    function handleUnauthorized(rejectedToken) {
+    function handleUnauthorized(rejectedToken = null) {
       const token = getToken();
-      const hasNewerSession = token !== null && token !== rejectedToken;
-      if (hasNewerSession) {
+      const isFromEarlierSession = rejectedToken !== token;
+      if (isFromEarlierSession) {
         return;
       }
       if (token) {
@@ -29,5 +33,6 @@ export function useAccountSync() {
   }, [navigation]);
 
   useEffect(() => useSettingsStore.subscribe(enqueueChangedPreferences), []);
+  useEffect(() => followExternalToken(), []);
   useEffect(() => startAccountSync(), []);
 }

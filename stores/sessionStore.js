@@ -4,7 +4,9 @@
 
 import { create } from "zustand";
 
+import { TOKEN_STORAGE_KEY } from "../constants/account.js";
 import { setApiHandlers } from "../services/apiClient.js";
+import { subscribeToExternalWrites } from "../services/storageEvents";
 import { deleteToken, readToken, writeToken } from "../services/tokenStorage";
 import { createPersistedStore } from "./persistedStore.js";
 import { showSnackbar } from "./snackbarStore.js";
@@ -30,6 +32,15 @@ export function getToken() {
 /** A failed read leaves the stored token in place for the next launch. */
 export async function loadToken() {
   useTokenStore.setState({ token: await readToken().catch(() => null) });
+}
+
+/** Adopts the token that another browser tab stores or deletes. Returns an unsubscribe function. */
+export function followExternalToken() {
+  return subscribeToExternalWrites((key) => {
+    if (key === TOKEN_STORAGE_KEY) {
+      loadToken();
+    }
+  });
 }
 
 /** A null `token` deletes the stored one. */

@@ -20,6 +20,7 @@ export default function RedeemButtons({ deal, onRedeem, onShowCode, style }) {
         label={isRedeemed ? "Redeemed" : "Redeem"}
         icon={isRedeemed ? "checkmark-circle" : "pricetag"}
         variant={isRedeemed || hasValidCode ? "secondary" : "primary"}
+        accessibilityHint={deal.title}
         isDisabled={isRedeemed}
         style={styles.button}
         onPress={() => onRedeem(deal)}

@@ -13,7 +13,7 @@ const SIGN_OUT_CONFIRMATION = {
   title: "Sign out?",
   message:
     "Your bookmarks stay in your account and come off this device until you sign in again.",
-  confirmLabel: "Sign out",
+  confirmLabel: "Sign out now",
 };
 const UNSENT_SIGN_OUT_CONFIRMATION = {
   title: "Sign out?",

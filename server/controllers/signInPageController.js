@@ -15,8 +15,12 @@ function getStringField(body, name) {
   return typeof body[name] === "string" ? body[name] : "";
 }
 
-/** Wraps `handleForm` so that an HttpError renders `renderPage` with the submitted values. */
-function catchFormErrors(renderPage, handleForm) {
+function isFromCodePage(body) {
+  return body.codeId !== undefined;
+}
+
+/** Wraps `handleForm` so that an HttpError renders the submitted form again, with its values. */
+function catchFormErrors(handleForm) {
   return async (request, response) => {
     try {
       await handleForm(request, response);
@@ -24,6 +28,9 @@ function catchFormErrors(renderPage, handleForm) {
       if (!(error instanceof HttpError)) {
         throw error;
       }
+      const renderPage = isFromCodePage(request.body)
+        ? renderCodePage
+        : renderEmailPage;
       const html = renderPage({
         authorization: request.authorization,
         email: getStringField(request.body, "email"),
@@ -49,7 +56,14 @@ export function createSignInPageController(dependencies) {
       email,
       codeChallenge: authorization.code_challenge,
     });
-    response.send(renderCodePage({ authorization, email, codeId }));
+    response.send(
+      renderCodePage({
+        authorization,
+        email,
+        codeId,
+        isResent: isFromCodePage(body),
+      }),
+    );
   }
 
   async function submitCode({ authorization, body }, response) {
@@ -68,7 +82,7 @@ export function createSignInPageController(dependencies) {
 
   return {
     showEmailPage,
-    submitEmail: catchFormErrors(renderEmailPage, submitEmail),
-    submitCode: catchFormErrors(renderCodePage, submitCode),
+    submitEmail: catchFormErrors(submitEmail),
+    submitCode: catchFormErrors(submitCode),
   };
 }

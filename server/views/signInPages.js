@@ -65,7 +65,13 @@ export function renderEmailPage({ authorization, email, errorMessage }) {
   );
 }
 
-export function renderCodePage({ authorization, email, codeId, errorMessage }) {
+export function renderCodePage({
+  authorization,
+  email,
+  codeId,
+  isResent,
+  errorMessage,
+}) {
   const fieldHtml = renderField({
     name: "code",
     label: "Sign-in code",
@@ -76,7 +82,7 @@ export function renderCodePage({ authorization, email, codeId, errorMessage }) {
   const emailPageUrl = `authorize?${new URLSearchParams(authorization)}`;
   return renderLayout(
     "Check your email",
-    `<p>We sent a ${SIGN_IN_CODE_LENGTH}-digit code to <strong>${escapeHtml(email)}</strong>.
+    `<p>We sent ${isResent ? "a new" : "a"} ${SIGN_IN_CODE_LENGTH}-digit code to <strong>${escapeHtml(email)}</strong>.
       It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.</p>
     <form method="post" action="authorize-code">
       ${renderHiddenInputs({ ...authorization, email, codeId })}${fieldHtml}

@@ -124,6 +124,12 @@ for (const storageType of STORAGE_TYPES) {
       expect(countResponses(responses)).to.deep.equal({ 200: 5, 429: 7 });
     });
 
+    it("stays on the code page when a resend is refused", async () => {
+      const { codeId } = await flow.requestSignInCode(email);
+      await sendInParallel(4, () => flow.submitEmail(email));
+      await flow.submitEmail(email, { codeId }).expect(429, /Check your email/);
+    });
+
     it("resets the limit of an address after an hour", async () => {
       await sendInParallel(5, () => flow.submitEmail(email));
       advanceClock(HOUR_MS);

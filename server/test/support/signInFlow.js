@@ -43,8 +43,12 @@ export function createSignInFlow({ app, mailer }, overrides = {}) {
     return request(app).get("/auth/authorize").query(authorization);
   }
 
-  function submitEmail(email = VISITOR_EMAIL) {
-    return postForm("/auth/authorize", { ...authorization, email });
+  function submitEmail(email = VISITOR_EMAIL, otherFields = {}) {
+    return postForm("/auth/authorize", {
+      ...authorization,
+      email,
+      ...otherFields,
+    });
   }
 
   function submitCode(fields) {

@@ -1,0 +1,7 @@
+// Waits for a button to be enabled, then presses it.
+
+import { fireEvent, screen } from "@testing-library/react-native";
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+}
