@@ -27,7 +27,8 @@ function OriginNotice({ isPreviewing }) {
       />
     );
   }
-  if (origin.mode === "virtual" && origin.isChosen) {
+  const canReturn = origin.isChosen || origin.notice === "far";
+  if (origin.mode === "virtual" && canReturn) {
     return (
       <Banner
         icon="location"

@@ -10,7 +10,9 @@ export default function ArrowRow({ left, center, right }) {
   return (
     <View style={styles.row}>
       <View style={styles.side}>
-        {left && <Pill isFloating icon="chevron-back" {...left} />}
+        {left && (
+          <Pill isFloating icon="chevron-back" style={styles.arrow} {...left} />
+        )}
       </View>
       {center && <Pill isFloating {...center} />}
       <View style={[styles.side, styles.reversed]}>
@@ -18,7 +20,7 @@ export default function ArrowRow({ left, center, right }) {
           <Pill
             isFloating
             icon="chevron-forward"
-            style={styles.reversed}
+            style={[styles.arrow, styles.reversed]}
             {...right}
           />
         )}
@@ -34,5 +36,6 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   side: { flex: 1, flexDirection: "row", pointerEvents: "box-none" },
+  arrow: { flexShrink: 1 },
   reversed: { flexDirection: "row-reverse" },
 });

@@ -1,6 +1,7 @@
 // The rear camera's preview, cropped to fill the screen. The camera runs while this is mounted.
 
 import { CameraView } from "expo-camera";
+import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +9,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette } from "../../theme/palette.js";
 
 export default function CameraFeed({ onFailure }) {
+  // The visitor holds the phone up without touching it, which would otherwise lock it.
+  useKeepAwake();
   const insets = useSafeAreaInsets();
   return (
     <>

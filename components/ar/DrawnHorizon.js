@@ -91,7 +91,7 @@ function Sector({ frameStore, sectorIndex, view }) {
         {COMPASS_POINTS[sectorIndex] === SUN_COMPASS_POINT && (
           <Circle
             cx={width / 4}
-            cy={HORIZON_Y - 36}
+            cy={HORIZON_Y - 43}
             r={42}
             fill={palette.highlight}
           />
