@@ -2,8 +2,7 @@
 // stored photo's illustration and checksum, so that only new or changed drawings are rendered.
 
 import { createHash } from "node:crypto";
-import { existsSync } from "node:fs";
-import { readFile, rename, writeFile } from "node:fs/promises";
+import { existsSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import sharp from "sharp";
@@ -22,7 +21,7 @@ export async function openSamplePhotos(
   const photoService = createPhotoService({ models, settings });
   const indexPath = path.join(settings.mediaDirectory, INDEX_FILE_NAME);
   const sourcesByPath = existsSync(indexPath)
-    ? JSON.parse(await readFile(indexPath, "utf8"))
+    ? JSON.parse(readFileSync(indexPath, "utf8"))
     : {};
 
   function hasFile(photoPath) {
@@ -37,11 +36,12 @@ export async function openSamplePhotos(
       .map((photoPath) => [sourcesByPath[photoPath].checksum, photoPath]),
   );
 
-  async function recordPhoto(photoPath, source) {
+  // Synchronous, because photos that finish together would share the temporary file.
+  function recordPhoto(photoPath, source) {
     pathsByChecksum.set(source.checksum, photoPath);
     sourcesByPath[photoPath] = source;
-    await writeFile(`${indexPath}.tmp`, JSON.stringify(sourcesByPath));
-    await rename(`${indexPath}.tmp`, indexPath);
+    writeFileSync(`${indexPath}.tmp`, JSON.stringify(sourcesByPath));
+    renameSync(`${indexPath}.tmp`, indexPath);
   }
 
   async function storeIllustration(illustrationName) {
@@ -53,7 +53,7 @@ export async function openSamplePhotos(
         .png({ compressionLevel: 1 })
         .toBuffer();
       const { url } = await photoService.storePhoto(png);
-      await recordPhoto(getPhotoPath(url), { illustrationName, checksum });
+      recordPhoto(getPhotoPath(url), { illustrationName, checksum });
     }
     return getMediaUrl(settings, pathsByChecksum.get(checksum));
   }
