@@ -15,14 +15,22 @@ export function useWeather() {
   const snapshot = useWeatherStore((state) => state.snapshot);
   const { isPending, error } = useWeatherRequestStore();
   const nowMs = useClockStore((state) => state.nowMs);
-  const isOffline = useConnectionStore((state) => state.isOffline);
   const isStale = !snapshot || isSnapshotStale(snapshot, nowMs);
 
   useEffect(() => {
-    if (isStale) {
-      refreshWeather();
+    if (!isStale) {
+      return undefined;
     }
-  }, [isStale, nowMs, isOffline]);
+    refreshWeather();
+    // Only one reconnect a minute counts: a failing request itself sets `isOffline`, which would loop.
+    const unsubscribe = useConnectionStore.subscribe(({ isOffline }) => {
+      if (!isOffline) {
+        unsubscribe();
+        refreshWeather();
+      }
+    });
+    return unsubscribe;
+  }, [isStale, nowMs]);
 
   return { snapshot, isStale, isPending, error };
 }

@@ -28,7 +28,7 @@ export function formatEventTime(event, today) {
   const { firstDate, lastDate, startTime, endTime } = getEventTimes(event);
   const firstDay = formatDay(firstDate, today);
   return lastDate
-    ? `${firstDay}, ${startTime} to\n${formatDay(lastDate, today)}, ${endTime}`
+    ? `${firstDay}, ${startTime}\nto ${formatDay(lastDate, today)}, ${endTime}`
     : `${firstDay} · ${formatTimeRange(startTime, endTime)}`;
 }
 
@@ -37,6 +37,6 @@ export function formatEventSchedule(event, today) {
   const { firstDate, lastDate, startTime, endTime } = getEventTimes(event);
   const firstDay = formatFullDate(firstDate, today);
   return lastDate
-    ? `${firstDay}, ${startTime} to\n${formatFullDate(lastDate, today)}, ${endTime}`
+    ? `${firstDay}, ${startTime}\nto ${formatFullDate(lastDate, today)}, ${endTime}`
     : `${firstDay}\n${formatTimeRange(startTime, endTime)}`;
 }

@@ -205,7 +205,7 @@ describe("event times", () => {
       "Fri, Jan 14, 2028 · 9 AM – 10 AM",
     ],
     [fridayNight, "Fri, Jan 15 · 8 PM – midnight"],
-    [weekendFair, "Fri, Jan 15, 8 PM to\nSun, Jan 17, 8 AM"],
+    [weekendFair, "Fri, Jan 15, 8 PM\nto Sun, Jan 17, 8 AM"],
   ]) {
     it(`reads ${JSON.stringify(expectedText)}`, () => {
       expect(formatEventTime(event, TODAY)).to.equal(expectedText);
