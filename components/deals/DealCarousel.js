@@ -45,7 +45,7 @@ export default function DealCarousel({ onOpenDeal, onSeeAll }) {
             style={styles.card}
             onPress={() => onOpenDeal(deal)}
           >
-            <DealSummary deal={deal} />
+            <DealSummary deal={deal} maxLineCount={2} />
           </Card>
         ))}
       </ScrollView>

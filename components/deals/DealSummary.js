@@ -11,16 +11,25 @@ import { joinDetails } from "../../utils/text.js";
 import Tag from "../common/Tag.js";
 import Typography from "../common/Typography.js";
 
-export default function DealSummary({ deal }) {
+export default function DealSummary({ deal, maxLineCount }) {
   const listing = useListing(deal.listingId);
   const today = useClockStore((state) => state.cityDate);
   return (
     <View style={styles.summary}>
       <Tag label="App exclusive" tone="deal" />
-      <Typography testID="deal-title" variant="subheading" style={styles.title}>
+      <Typography
+        testID="deal-title"
+        variant="subheading"
+        numberOfLines={maxLineCount}
+        style={styles.title}
+      >
         {deal.title}
       </Typography>
-      <Typography variant="small" color={palette.muted}>
+      <Typography
+        variant="small"
+        numberOfLines={maxLineCount}
+        color={palette.muted}
+      >
         {joinDetails(listing?.name, formatDealEnd(deal, today))}
       </Typography>
     </View>
