@@ -48,7 +48,7 @@ export async function loadSampleGuide(
 ) {
   const contentService = createContentService(dependencies);
   const { entriesById, removedIds } = await readStoredGuide(contentService);
-  const samplePhotos = await openSamplePhotos(dependencies, {
+  const samplePhotos = openSamplePhotos(dependencies, {
     usedUrls: [...entriesById.values()].flatMap((entry) => entry.photos ?? []),
     drawIllustration: guide.drawIllustration,
   });

@@ -14,7 +14,7 @@ import { getPhotoPath } from "../../utils/photoUrls.js";
 const INDEX_FILE_NAME = ".sample-photos.json";
 
 /** `usedUrls` are the photos of the stored entries. `drawIllustration(name)` returns an SVG document. */
-export async function openSamplePhotos(
+export function openSamplePhotos(
   { models, settings },
   { usedUrls, drawIllustration },
 ) {
