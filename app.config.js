@@ -9,6 +9,10 @@ const MOTION_SENTENCE =
   "Paseo uses motion sensors to tell which way you are facing.";
 const CALENDAR_SENTENCE = "Paseo adds the events you choose to your calendar.";
 
+// Shared listing links open the app once this host serves the files named in docs/deploying.md.
+const webUrl = process.env.EXPO_PUBLIC_WEB_URL;
+const linkHosts = webUrl ? [new URL(webUrl).hostname] : [];
+
 export default {
   name: "Paseo",
   slug: "paseo",
@@ -18,9 +22,19 @@ export default {
   orientation: "portrait",
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: [{ scheme: "https", host, pathPrefix: "/listing/" }],
+    })),
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       backgroundColor: palette.accent,
@@ -103,6 +117,6 @@ export default {
   extra: {
     apiUrl: process.env.EXPO_PUBLIC_API_URL,
     mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
-    webUrl: process.env.EXPO_PUBLIC_WEB_URL,
+    webUrl,
   },
 };

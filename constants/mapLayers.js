@@ -8,7 +8,7 @@ export const DISTRICT_ZOOM = 14;
 export const STREET_ZOOM = 15;
 export const CAMERA_DURATION_MS = 500;
 
-// Clustering stays on at the deepest zoom, so pins on one spot always show their count.
+// Clustering stays on at the deepest zoom, so pins on one coordinate always show their count.
 export const CLUSTER_OPTIONS = {
   radius: 44,
   maxZoom: MAX_MAP_ZOOM,

@@ -141,6 +141,27 @@ test("a refresh keeps the scroll position and a new sort returns to the top", as
   await expect(locateCard(page, "Zebra")).toBeInViewport();
 });
 
+test("Back from a listing returns to the same scroll position", async ({
+  page,
+  guide,
+}) => {
+  await addNumberedListings(guide, 40);
+  await page.goto("/category/dine");
+  await expect(locateText(page, "40 places")).toBeVisible();
+  await scrollList(page, 3000);
+  await locateText(page, "Place 26").click();
+  await expect(page.getByRole("heading", { name: "Place 26" })).toBeVisible();
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(locateCard(page, "Place 26")).toBeInViewport();
+});
+
+test("Space toggles a filter", async ({ page }) => {
+  await page.goto("/category/dine");
+  await page.getByRole("checkbox", { name: "Open now" }).press("Space");
+  await expect(page.getByRole("checkbox", { name: "Open now" })).toBeChecked();
+});
+
 test.describe("on a phone in London", () => {
   test.use({ timezoneId: "Europe/London" });
 

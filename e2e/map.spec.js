@@ -15,6 +15,10 @@ import {
 // Within a pin or cluster, but clear of its icon or count.
 const PIN_EDGE_OFFSET = 11;
 
+function locateBadge(page) {
+  return page.getByTestId("origin-badge").filter({ visible: true });
+}
+
 async function getMapCenter(page) {
   const { x, y, width, height } = await page
     .locator("canvas")
@@ -57,22 +61,20 @@ test("acceptance check 5: a virtual origin changes the badge and distances until
     ...getPointNorth(3000),
   });
   await page.goto("/map?category=dine");
-  await expect(page.getByTestId("origin-badge")).toHaveText("You");
+  await expect(locateBadge(page)).toHaveText("You");
   await page.getByRole("button", { name: "List" }).click();
   await page.getByRole("button", { name: "Move to…" }).click();
   await page.getByRole("searchbox").fill("foothill inn");
   await page.getByRole("button", { name: "Foothill Inn" }).click();
   await expect(locateCard(page, "Marea")).toContainText("1.7 mi");
 
-  await page.getByRole("button", { name: "Map", exact: true }).click();
-  await expect(page.getByTestId("origin-badge")).toHaveText(
-    "Virtual · Foothill Inn",
-  );
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(locateBadge(page)).toHaveText("Virtual · Foothill Inn");
   // The map was hidden while the origin moved, and is centered there on return.
   await expectMapColor(page, palette.highlight);
 
   await page.getByRole("button", { name: "Return to my location" }).click();
-  await expect(page.getByTestId("origin-badge")).toHaveText("You");
+  await expect(locateBadge(page)).toHaveText("You");
   await page.getByRole("button", { name: "List" }).click();
   await expect(locateCard(page, "Marea")).toContainText("0.1 mi");
 });
@@ -140,9 +142,7 @@ test("a long press moves the origin", async ({ page, context }) => {
     type: "touchStart",
     touchPoints: [{ x: 80, y: 300 }],
   });
-  await expect(page.getByTestId("origin-badge")).toHaveText(
-    "Virtual · Dropped pin",
-  );
+  await expect(locateBadge(page)).toHaveText("Virtual · Dropped pin");
   await session.send("Input.dispatchTouchEvent", {
     type: "touchEnd",
     touchPoints: [],
@@ -190,4 +190,16 @@ test("the map says when it is offline and returns with the connection", async ({
   await expect(locateText(page, "You're offline")).toBeVisible();
   await context.setOffline(false);
   await expectMapColor(page, palette.devicePosition);
+});
+
+test("the browser's Back button returns from a category's map to its list", async ({
+  page,
+  guide,
+}) => {
+  await guide.addListing({ name: "Marea" });
+  await page.goto("/category/dine");
+  await page.getByRole("button", { name: "Map", exact: true }).click();
+  await expect(locateBadge(page)).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("heading", { name: "Dine" })).toBeVisible();
 });

@@ -8,7 +8,7 @@ import Icon from "../components/common/Icon.js";
 import { palette } from "../theme/palette.js";
 import { fonts, TAB_BAR_HEIGHT } from "../theme/tokens.js";
 import { TAB_ROUTES } from "./routes/index.js";
-import TabScene from "./TabScene.js";
+import Scene from "./Scene";
 
 const Tabs = createBottomTabNavigator();
 
@@ -16,7 +16,7 @@ export default function GuideTabs() {
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.accent,

@@ -3,14 +3,14 @@
 import { CITY_CENTER } from "../constants/city.js";
 import { getDistanceMeters } from "./geo.js";
 
-const MAX_VISITOR_DISTANCE_METERS = 80_000;
+export const CITY_CENTER_PLACE = { ...CITY_CENTER, label: "City center" };
+export const MAX_VISITOR_DISTANCE_METERS = 80_000;
 const MIN_MOVEMENT_METERS = 50;
 
 function getCityCenterOrigin(notice) {
   return {
     mode: "virtual",
-    ...CITY_CENTER,
-    label: "City center",
+    ...CITY_CENTER_PLACE,
     isChosen: false,
     notice,
   };
@@ -55,4 +55,12 @@ export function hasMoved(position, fix) {
 /** Changes when the origin is replaced, but not when the device moves. */
 export function getOriginKey({ mode, lat, lng }) {
   return mode === "device" ? mode : `${lat},${lng}`;
+}
+
+/** Names the origin inside a sentence, after "from". */
+export function getOriginName({ mode, label }) {
+  if (mode === "device") {
+    return "your location";
+  }
+  return label === CITY_CENTER_PLACE.label ? "the city center" : label;
 }

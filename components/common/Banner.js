@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { tones } from "../../theme/palette.js";
 import { radii, spacing } from "../../theme/tokens.js";
 import Icon from "./Icon.js";
+import IconButton from "./IconButton.js";
 import TextButton from "./TextButton.js";
 import Typography from "./Typography.js";
 
@@ -13,6 +14,7 @@ export default function Banner({
   icon = "information-circle",
   tone = "warning",
   action,
+  onDismiss,
   style,
 }) {
   const { color, tint } = tones[tone];
@@ -27,6 +29,15 @@ export default function Banner({
         {message}
       </Typography>
       {action && <TextButton color={color} {...action} />}
+      {onDismiss && (
+        <IconButton
+          label="Dismiss"
+          icon="close"
+          color={color}
+          style={styles.dismiss}
+          onPress={onDismiss}
+        />
+      )}
     </View>
   );
 }
@@ -39,5 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.button,
   },
+  dismiss: { marginHorizontal: -spacing.sm },
   message: { flex: 1, paddingVertical: spacing.sm },
 });

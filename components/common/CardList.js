@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme/tokens.js";
 
 // FlashList follows the first visible item by default, which makes a re-sorted list jump.
-const POSITION_KEEPING = { disabled: true };
+const DISABLED_SCROLL_ANCHORING = { disabled: true };
 
 function Separator() {
   return <View style={styles.separator} />;
@@ -17,7 +17,7 @@ export default function CardList(listProps) {
     <FlashList
       keyExtractor={(item) => item.id}
       ItemSeparatorComponent={Separator}
-      maintainVisibleContentPosition={POSITION_KEEPING}
+      maintainVisibleContentPosition={DISABLED_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...listProps}
@@ -26,6 +26,10 @@ export default function CardList(listProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
   separator: { height: spacing.md },
 });

@@ -8,31 +8,41 @@ import { useConnectionStore } from "../../stores/connectionStore.js";
 import { tones } from "../../theme/palette.js";
 import Icon from "./Icon.js";
 
-export default function Photo({
-  url,
-  alt = "",
-  tone,
-  icon,
-  iconSize = 32,
-  style,
-}) {
+function ImageLayer({ url, alt = "" }) {
   const isOffline = useConnectionStore((state) => state.isOffline);
   // A failure is tied to one URL and connection state, so a recycled row or a reconnect tries again.
   const attemptKey = `${isOffline} ${url}`;
   const [failedAttemptKey, setFailedAttemptKey] = useState(null);
 
+  if (failedAttemptKey === attemptKey) {
+    return null;
+  }
+  return (
+    <Image
+      source={url}
+      recyclingKey={url}
+      accessibilityLabel={alt}
+      style={StyleSheet.absoluteFill}
+      onError={() => setFailedAttemptKey(attemptKey)}
+    />
+  );
+}
+
+/** `previewUrl` is a smaller, usually cached copy that shows until `url` has loaded. */
+export default function Photo({
+  url,
+  previewUrl,
+  alt,
+  tone,
+  icon,
+  iconSize = 32,
+  style,
+}) {
   return (
     <View style={[styles.frame, { backgroundColor: tones[tone].tint }, style]}>
       <Icon name={icon} size={iconSize} color={tones[tone].color} />
-      {Boolean(url) && failedAttemptKey !== attemptKey && (
-        <Image
-          source={url}
-          recyclingKey={url}
-          accessibilityLabel={alt}
-          style={StyleSheet.absoluteFill}
-          onError={() => setFailedAttemptKey(attemptKey)}
-        />
-      )}
+      {Boolean(previewUrl) && <ImageLayer url={previewUrl} />}
+      {Boolean(url) && <ImageLayer url={url} alt={alt} />}
     </View>
   );
 }

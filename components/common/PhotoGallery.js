@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { palette } from "../../theme/palette.js";
 import { radii, spacing } from "../../theme/tokens.js";
+import { getCardPhotoUrl } from "../../utils/photoUrls.js";
 import IconButton from "./IconButton.js";
 import Photo from "./Photo.js";
 import Typography from "./Typography.js";
@@ -14,11 +15,13 @@ export default function PhotoGallery({ photos, name, tone, icon, height }) {
   const [width, setWidth] = useState(0);
   const [pageIndex, setPageIndex] = useState(0);
   const photoIndex = Math.min(pageIndex, photos.length - 1);
+  const coverPreviewUrl = photos[0] && getCardPhotoUrl(photos[0]);
 
   if (photos.length <= 1) {
     return (
       <Photo
         url={photos[0]}
+        previewUrl={coverPreviewUrl}
         alt={name}
         tone={tone}
         icon={icon}
@@ -57,6 +60,7 @@ export default function PhotoGallery({ photos, name, tone, icon, height }) {
           <Photo
             key={url}
             url={url}
+            previewUrl={index === 0 ? coverPreviewUrl : undefined}
             alt={`${name}, photo ${index + 1}`}
             tone={tone}
             icon={icon}

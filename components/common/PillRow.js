@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { spacing } from "../../theme/tokens.js";
 
-export default function PillRow({ children }) {
+export default function PillRow({ children, ...scrollProps }) {
   return (
     <ScrollView
       horizontal
@@ -12,6 +12,7 @@ export default function PillRow({ children }) {
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.content}
+      {...scrollProps}
     >
       {children}
     </ScrollView>

@@ -1,18 +1,19 @@
 // The frame of a titled screen: safe areas, keyboard avoidance, the header and a readable column.
 
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import {
+  useIsTabScreen,
+  useScreenInsets,
+} from "../../hooks/useScreenInsets.js";
 import { palette } from "../../theme/palette.js";
 import { columnStyle, MIN_TOUCH_SIZE, spacing } from "../../theme/tokens.js";
 import BackButton from "./BackButton.js";
 import Typography from "./Typography.js";
 
 export default function Screen({ title, trailing, children }) {
-  const insets = useSafeAreaInsets();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const insets = useScreenInsets();
+  const isTab = useIsTabScreen();
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -20,7 +21,7 @@ export default function Screen({ title, trailing, children }) {
         role="main"
         style={[
           styles.column,
-          { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom },
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
         ]}
       >
         <View style={styles.header}>

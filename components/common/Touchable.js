@@ -4,6 +4,8 @@ import { Pressable, StyleSheet } from "react-native";
 
 import { MIN_TOUCH_SIZE } from "../../theme/tokens.js";
 
+const TOGGLE_ROLES = ["checkbox", "radio", "switch"];
+
 export default function Touchable({
   label,
   role = "button",
@@ -11,8 +13,17 @@ export default function Touchable({
   style,
   ...pressableProps
 }) {
+  // react-native-web activates only buttons with Space.
+  function handleKeyDown(event) {
+    if (event.key === " " && !isDisabled) {
+      event.preventDefault();
+      pressableProps.onPress();
+    }
+  }
+
   return (
     <Pressable
+      onKeyDown={TOGGLE_ROLES.includes(role) ? handleKeyDown : undefined}
       role={role}
       aria-label={label}
       disabled={isDisabled}

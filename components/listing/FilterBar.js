@@ -14,10 +14,18 @@ import SubcategoryPill from "../common/SubcategoryPill.js";
 import SubcategorySheet from "../common/SubcategorySheet.js";
 
 const PRICE_NAMES = ["Inexpensive", "Moderate", "Upscale", "Luxury"];
-const PRICE_OPTIONS = PRICE_LEVELS.map((value, index) => ({
-  value,
-  label: `${formatPriceLevel(value)} · ${PRICE_NAMES[index]}`,
-}));
+
+function getPriceOptions(listings) {
+  return PRICE_LEVELS.map((value, index) => {
+    const count = listings.filter(
+      ({ priceLevel }) => priceLevel === value,
+    ).length;
+    return {
+      value,
+      label: `${formatPriceLevel(value)} · ${PRICE_NAMES[index]} (${count})`,
+    };
+  });
+}
 
 export default function FilterBar({ query }) {
   const { subcategories, priceLevels, isOpenNow, hasDeal } = query.filters;
@@ -72,7 +80,7 @@ export default function FilterBar({ query }) {
       {openSheet === "price" && (
         <OptionSheet
           title="Price"
-          options={PRICE_OPTIONS}
+          options={getPriceOptions(query.categoryListings)}
           value={priceLevels}
           onChange={(value) =>
             changeFilters({ priceLevels: [...value].sort() })

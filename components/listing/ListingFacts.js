@@ -1,7 +1,11 @@
 // A listing's hours, address, phone and website. Missing ones are left out.
 
 import { openLink } from "../../stores/linkActions.js";
-import { formatWebsite, getPhoneUrl } from "../../utils/contactLinks.js";
+import {
+  formatPhone,
+  formatWebsite,
+  getPhoneUrl,
+} from "../../utils/contactLinks.js";
 import ListRow from "../common/ListRow.js";
 import RowGroup from "../common/RowGroup.js";
 import HoursRow from "./HoursRow.js";
@@ -17,8 +21,8 @@ export default function ListingFacts({
         <ListRow
           icon="call-outline"
           role="link"
-          label={`Call ${phone}`}
-          title={phone}
+          label={`Call ${formatPhone(phone)}`}
+          title={formatPhone(phone)}
           onPress={() => openLink(getPhoneUrl(phone))}
         />
       )}

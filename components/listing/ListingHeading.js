@@ -6,6 +6,7 @@ import { CATEGORIES } from "../../constants/categories.js";
 import { useDistanceText, useOrigin } from "../../hooks/useOrigin.js";
 import { palette } from "../../theme/palette.js";
 import { spacing } from "../../theme/tokens.js";
+import { getOriginName } from "../../utils/origin.js";
 import { joinDetails } from "../../utils/text.js";
 import { formatPriceLevel } from "../../utils/units.js";
 import Tag from "../common/Tag.js";
@@ -15,7 +16,8 @@ import OpenStatus from "./OpenStatus.js";
 export default function ListingHeading({ listing }) {
   const origin = useOrigin();
   const distanceText = useDistanceText(listing);
-  const originSuffix = origin.mode === "virtual" ? ` from ${origin.label}` : "";
+  const originSuffix =
+    origin.mode === "virtual" ? ` from ${getOriginName(origin)}` : "";
   const details = joinDetails(
     formatPriceLevel(listing.priceLevel),
     distanceText && distanceText + originSuffix,

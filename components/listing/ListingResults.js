@@ -16,6 +16,7 @@ import OriginBanner from "../origin/OriginBanner.js";
 import FilterBar from "./FilterBar.js";
 import FilterSummary from "./FilterSummary.js";
 import SortButton from "./SortButton.js";
+import UnlistedNote from "./UnlistedNote.js";
 
 function EmptyResults({ query }) {
   if (query.categoryListings.length === 0) {
@@ -51,7 +52,7 @@ export default function ListingResults({ category, onOpenListing }) {
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query.filters]);
+  }, [category, query.filters, originChoice]);
 
   return (
     <>
@@ -62,8 +63,6 @@ export default function ListingResults({ category, onOpenListing }) {
         </FilterSummary>
       </View>
       <GuideList
-        // A newly chosen origin starts a new list, at its top.
-        key={JSON.stringify(originChoice)}
         ref={listRef}
         data={query.matches}
         renderItem={renderCard}
@@ -73,6 +72,7 @@ export default function ListingResults({ category, onOpenListing }) {
             <OriginBanner style={styles.banner} />
           </>
         }
+        ListFooterComponent={<UnlistedNote query={query} style={styles.note} />}
         ListEmptyComponent={<EmptyResults query={query} />}
       />
     </>
@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: palette.border,
   },
+  note: { marginTop: spacing.md },
   banner: { marginBottom: spacing.md },
 });

@@ -2,11 +2,11 @@
 
 import { useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useOrigin, usePositionRequest } from "../../hooks/useOrigin.js";
 import { useMapCamera } from "../../hooks/useMapCamera.js";
 import { useServices } from "../../context/ServicesContext.js";
+import { useScreenInsets } from "../../hooks/useScreenInsets.js";
 import { useConnectionStore } from "../../stores/connectionStore.js";
 import { setVirtualOrigin } from "../../stores/originStore.js";
 import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens.js";
@@ -15,6 +15,8 @@ import MapSurface from "./MapSurface.js";
 
 const MAX_PANEL_WIDTH = 520;
 const ATTRIBUTION_HEIGHT = 32;
+const BUTTON_COLUMN_HEIGHT =
+  4 * (MIN_TOUCH_SIZE + spacing.sm) + ATTRIBUTION_HEIGHT;
 // The height of a card that shows a route, which is fitted before the card has grown.
 const ROUTE_CARD_HEIGHT = 250;
 
@@ -35,11 +37,10 @@ export default function FullMap({
   extraButton,
   selectedPin,
   directions,
-  bottomInset = 0,
   ...surfaceProps
 }) {
   usePositionRequest();
-  const insets = useSafeAreaInsets();
+  const insets = useScreenInsets();
   const origin = useOrigin();
   const mapRef = useRef(null);
   const isOffline = useConnectionStore((state) => state.isOffline);
@@ -52,8 +53,13 @@ export default function FullMap({
   const { camera, recenterCamera } = useMapCamera({
     origin,
     destination: directions && selectedPin,
-    padding: getRoutePadding(layout, bottomInset),
+    padding: getRoutePadding(layout, insets.bottom),
   });
+
+  const hasRoomForZoom =
+    !card ||
+    layout.pageHeight - layout.headerBottom - layout.cardHeight >=
+      BUTTON_COLUMN_HEIGHT;
 
   function updateLayout(changes) {
     setLayout((currentLayout) => ({ ...currentLayout, ...changes }));
@@ -95,19 +101,23 @@ export default function FullMap({
                 isFloating
                 onPress={recenterCamera}
               />
-              {extraButton}
-              <IconButton
-                label="Zoom out"
-                icon="remove"
-                isFloating
-                onPress={() => mapRef.current?.zoomBy(-1)}
-              />
-              <IconButton
-                label="Zoom in"
-                icon="add"
-                isFloating
-                onPress={() => mapRef.current?.zoomBy(1)}
-              />
+              {!directions && extraButton}
+              {hasRoomForZoom && (
+                <>
+                  <IconButton
+                    label="Zoom out"
+                    icon="remove"
+                    isFloating
+                    onPress={() => mapRef.current?.zoomBy(-1)}
+                  />
+                  <IconButton
+                    label="Zoom in"
+                    icon="add"
+                    isFloating
+                    onPress={() => mapRef.current?.zoomBy(1)}
+                  />
+                </>
+              )}
             </>
           )}
         </View>
@@ -119,7 +129,7 @@ export default function FullMap({
           }
         >
           {card && (
-            <View style={[styles.card, { marginBottom: bottomInset }]}>
+            <View style={[styles.card, { marginBottom: insets.bottom }]}>
               {card}
             </View>
           )}

@@ -93,10 +93,12 @@ function MapCanvas({
   onPinsPress,
   onPress,
   onLongPress,
+  onError,
 }) {
   const mapViewRef = useRef(null);
   const cameraRef = useRef(null);
   const pinSourceRef = useRef(null);
+  const isStyleLoadedRef = useRef(false);
   const ornamentBottom = bottomInset + spacing.sm;
 
   useEffect(() => moveCamera(cameraRef.current, camera), [camera]);
@@ -136,6 +138,17 @@ function MapCanvas({
     }
   }
 
+  function handleStyleLoad() {
+    isStyleLoadedRef.current = true;
+  }
+
+  // The same event reports a single failed tile, which leaves the map usable.
+  function handleLoadingError() {
+    if (!isStyleLoadedRef.current) {
+      onError(new Error(`Style ${engine.styleUrl} failed to load`));
+    }
+  }
+
   return (
     <MapView
       ref={mapViewRef}
@@ -156,6 +169,8 @@ function MapCanvas({
         bottom: ornamentBottom,
         left: spacing.sm + LOGO_WIDTH,
       }}
+      onDidFinishLoadingStyle={handleStyleLoad}
+      onMapLoadingError={handleLoadingError}
       onPress={({ geometry }) => onPress?.(fromLngLat(geometry.coordinates))}
       onLongPress={({ geometry }) =>
         onLongPress?.(fromLngLat(geometry.coordinates))

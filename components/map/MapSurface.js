@@ -34,7 +34,7 @@ const STATUSES = {
 /**
  * - `pins` are clustered; `selectedPin` is drawn larger on top. Both are `{ id, category, lat, lng }`.
  * - `camera` is `{ center, zoom }` or `{ points, padding }`. Each new object moves the map.
- * - `onPinsPress(ids)` reports one pin, or all that share a spot. `onPress` and `onLongPress` report `{ lat, lng }`.
+ * - `onPinsPress(ids)` reports one pin, or all that share a coordinate. `onPress` and `onLongPress` report `{ lat, lng }`.
  * - `bottomInset` is the height of whatever covers the bottom of the map.
  * - `ref` exposes `zoomBy(zoomDelta)`.
  * - `isCompact` shortens the status messages for a small map.

@@ -17,7 +17,13 @@ import Pill from "../common/Pill.js";
 import Typography from "../common/Typography.js";
 import OriginBanner from "../origin/OriginBanner.js";
 
-export default function OriginControls({ leading, onMoveTo, children }) {
+/** `isCollapsed` shows only the first row, which leaves room for a route. */
+export default function OriginControls({
+  leading,
+  isCollapsed,
+  onMoveTo,
+  children,
+}) {
   const origin = useOrigin();
   const isVirtual = origin.mode === "virtual";
   const color = isVirtual ? palette.text : palette.onAccent;
@@ -49,10 +55,23 @@ export default function OriginControls({ leading, onMoveTo, children }) {
             />
           )}
         </View>
-        <Pill label="Move to…" isFloating onPress={onMoveTo} />
+        {leading ? (
+          <IconButton
+            label="Move to…"
+            icon="search"
+            isFloating
+            onPress={onMoveTo}
+          />
+        ) : (
+          <Pill label="Move to…" isFloating onPress={onMoveTo} />
+        )}
       </View>
-      {children}
-      <OriginBanner style={styles.banner} />
+      {!isCollapsed && (
+        <>
+          {children}
+          <OriginBanner isDismissible style={styles.banner} />
+        </>
+      )}
     </>
   );
 }

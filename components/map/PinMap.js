@@ -11,6 +11,7 @@ import MapSurface from "./MapSurface.js";
 export default function PinMap({
   label,
   pin,
+  origin,
   center: { lat, lng },
   zoom = STREET_ZOOM,
   height = 180,
@@ -26,6 +27,7 @@ export default function PinMap({
       <MapSurface
         label={label}
         selectedPin={pin}
+        origin={origin}
         camera={camera}
         isCompact
         isInteractive={Boolean(onPick)}

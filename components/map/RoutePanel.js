@@ -1,9 +1,10 @@
-// Walking and driving times for a route, and the hand-over to the device's maps app.
+// Walking and driving times for a route, and a link to the device's maps app.
 
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { palette } from "../../theme/palette.js";
 import { spacing } from "../../theme/tokens.js";
+import { MAX_VISITOR_DISTANCE_METERS } from "../../utils/origin.js";
 import { formatDuration } from "../../utils/units.js";
 import Banner from "../common/Banner.js";
 import Pill from "../common/Pill.js";
@@ -15,43 +16,70 @@ const MODES = {
   driving: { icon: "car", noun: "drive" },
 };
 
-export default function RoutePanel({ directions, style }) {
-  const { routesByMode, mode, error, setMode, retry, openInMaps } = directions;
-  return (
-    <View style={style}>
-      {error && (
+function RouteTimes({
+  directions: { routesByMode, mode, error, setMode, retry },
+}) {
+  if (error) {
+    // The map itself reports being offline.
+    return (
+      !error.isOffline && (
         <Banner
           message={error.message}
           action={{ label: "Retry", onPress: () => retry() }}
         />
-      )}
-      {!error && !routesByMode && (
-        <View style={[styles.row, styles.loading]}>
-          <ActivityIndicator color={palette.accent} aria-hidden />
-          <Typography variant="small">Estimating the trip…</Typography>
-        </View>
-      )}
-      {!error && routesByMode && (
-        <View style={styles.row}>
-          {Object.entries(MODES).map(([key, { icon, noun }]) => (
-            <Pill
-              key={key}
-              role="radio"
-              icon={icon}
-              label={`${formatDuration(routesByMode[key].seconds)} ${noun}`}
-              isSelected={mode === key}
-              onPress={() => setMode(key)}
-            />
-          ))}
-        </View>
-      )}
+      )
+    );
+  }
+  if (!routesByMode) {
+    return (
+      <View style={[styles.row, styles.loading]}>
+        <ActivityIndicator color={palette.accent} aria-hidden />
+        <Typography variant="small">Estimating the trip…</Typography>
+      </View>
+    );
+  }
+  if (routesByMode[mode].meters > MAX_VISITOR_DISTANCE_METERS) {
+    return (
+      <Typography variant="small">
+        This is too far away to estimate a time.
+      </Typography>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      {Object.entries(MODES).map(([key, { icon, noun }]) => {
+        const duration = formatDuration(routesByMode[key].seconds);
+        return (
+          <Pill
+            key={key}
+            role="radio"
+            icon={icon}
+            label={duration}
+            aria-label={`${duration} ${noun}`}
+            isSelected={mode === key}
+            onPress={() => setMode(key)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+export default function RoutePanel({ directions, style }) {
+  return (
+    <View style={style}>
+      <RouteTimes directions={directions} />
       <View style={styles.footnote}>
-        {!error && (
+        {!directions.error && (
           <Typography variant="small" color={palette.muted}>
             Straight-line estimate
           </Typography>
         )}
-        <TextButton label="Open in Maps" role="link" onPress={openInMaps} />
+        <TextButton
+          label="Open in Maps"
+          role="link"
+          onPress={directions.openInMaps}
+        />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-// Lists the places that share one spot on the map.
+// Lists the places that share one coordinate on the map.
 
 import { formatCount } from "../../utils/text.js";
 import ListingCard from "../cards/ListingCard.js";

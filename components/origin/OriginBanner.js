@@ -1,6 +1,7 @@
 // Explains why distances are measured from the city center.
 
 import { openSettings } from "expo-linking";
+import { useState } from "react";
 import { Platform } from "react-native";
 
 import { CITY_NAME } from "../../constants/city.js";
@@ -26,9 +27,18 @@ const NOTICES = {
   },
 };
 
-export default function OriginBanner({ style }) {
+export default function OriginBanner({ isDismissible = false, style }) {
   const { notice } = useOrigin();
-  return notice ? (
-    <Banner icon="location" style={style} {...NOTICES[notice]} />
-  ) : null;
+  const [dismissedNotice, setDismissedNotice] = useState(null);
+  if (!notice || notice === dismissedNotice) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="location"
+      style={style}
+      onDismiss={isDismissible ? () => setDismissedNotice(notice) : undefined}
+      {...NOTICES[notice]}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { useOrigin } from "../../hooks/useOrigin.js";
 import { palette } from "../../theme/palette.js";
+import { getOriginName } from "../../utils/origin.js";
 import Icon from "../common/Icon.js";
 import Touchable from "../common/Touchable.js";
 import Typography from "../common/Typography.js";
@@ -11,7 +12,7 @@ import Typography from "../common/Typography.js";
 export default function OriginLine({ onPress, style }) {
   const origin = useOrigin();
   const isDevice = origin.mode === "device";
-  const text = isDevice ? "Near you" : `From ${origin.label}`;
+  const text = isDevice ? "Near you" : `From ${getOriginName(origin)}`;
   return (
     <Touchable
       label={`${text}. Move to…`}

@@ -23,6 +23,12 @@ export const GUIDE_ROUTES = [
       title: CATEGORIES[route.params.category]?.label,
     }),
   },
+  {
+    name: "CategoryMap",
+    path: "category-map/:category?",
+    component: CityMapScreen,
+    options: { title: "Map" },
+  },
   { name: "Listing", path: "listing/:id", component: ListingScreen },
   {
     name: "MoveTo",

@@ -34,9 +34,7 @@ export default function CategoryScreen({ navigation, route }) {
           <Pill
             label="Map"
             icon="map-outline"
-            onPress={() =>
-              navigation.popTo("Tabs", { screen: "Map", params: { category } })
-            }
+            onPress={() => navigation.navigate("CategoryMap", { category })}
           />
         </>
       }

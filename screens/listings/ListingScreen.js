@@ -11,7 +11,7 @@ import AmenityList from "../../components/listing/AmenityList.js";
 import DealLink from "../../components/listing/DealLink.js";
 import ListingFacts from "../../components/listing/ListingFacts.js";
 import ListingHeading from "../../components/listing/ListingHeading.js";
-import PinMap from "../../components/map/PinMap.js";
+import MiniMap from "../../components/listing/MiniMap.js";
 import { useDeals, useListing } from "../../hooks/useGuide.js";
 import { openLink, shareListing } from "../../stores/linkActions.js";
 import { palette } from "../../theme/palette.js";
@@ -28,12 +28,15 @@ export default function ListingScreen({ navigation, route }) {
     return <MissingEntry />;
   }
 
+  function handleDirections() {
+    navigation.navigate("Directions", { targetType: "listing", id });
+  }
+
   const locationActions = [
     {
       label: "Directions",
       icon: "navigate",
-      onPress: () =>
-        navigation.navigate("Directions", { targetType: "listing", id }),
+      onPress: handleDirections,
     },
     {
       label: "Street View",
@@ -85,11 +88,7 @@ export default function ListingScreen({ navigation, route }) {
       <ListingFacts listing={listing} />
       <AmenityList amenities={listing.amenities} />
       {hasCoordinates(listing) && (
-        <PinMap
-          label={`Map of ${listing.name}`}
-          pin={listing}
-          center={listing}
-        />
+        <MiniMap listing={listing} onPress={handleDirections} />
       )}
       {Boolean(listing.osmRef) && (
         <TextButton

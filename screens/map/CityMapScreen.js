@@ -1,14 +1,16 @@
-// The full-screen map of listings.
+// The full-screen map of listings: a tab, and also the screen that a category list toggles to.
 
 import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import BackButton from "../../components/common/BackButton.js";
 import Card from "../../components/common/Card.js";
 import IconButton from "../../components/common/IconButton.js";
 import TextButton from "../../components/common/TextButton.js";
 import FilterSummary from "../../components/listing/FilterSummary.js";
 import CategoryPills from "../../components/map/CategoryPills.js";
 import FullMap from "../../components/map/FullMap.js";
+import GuideStatusBanner from "../../components/map/GuideStatusBanner.js";
 import OriginControls from "../../components/map/OriginControls.js";
 import PreviewCard from "../../components/map/PreviewCard.js";
 import StackedPinsSheet from "../../components/map/StackedPinsSheet.js";
@@ -22,6 +24,7 @@ import { hasCoordinates } from "../../utils/geo.js";
 const NO_SELECTION = { ids: [], isRouting: false };
 
 export default function CityMapScreen({ navigation, route }) {
+  const isTab = route.name === "Map";
   const category = CATEGORY_KEYS.find((key) => key === route.params?.category);
   const query = useListingQuery(category);
   // One id shows the preview card; several show the sheet for stacked pins.
@@ -40,22 +43,31 @@ export default function CityMapScreen({ navigation, route }) {
   );
   const clearSelection = useCallback(() => setSelection(NO_SELECTION), []);
 
+  function handleOpenList() {
+    if (isTab) {
+      navigation.navigate("Category", { category });
+    } else {
+      navigation.popTo("Category", { category });
+    }
+  }
+
   const header = (
-    <OriginControls onMoveTo={() => navigation.navigate("MoveTo")}>
+    <OriginControls
+      leading={!isTab && <BackButton isFloating />}
+      isCollapsed={Boolean(directions)}
+      onMoveTo={() => navigation.navigate("MoveTo")}
+    >
       <CategoryPills
         category={category}
         onChange={(nextCategory) =>
           navigation.setParams({ category: nextCategory })
         }
       />
-      {category && (
+      <GuideStatusBanner style={styles.summary} />
+      {category && query.categoryListings.length > 0 && (
         <Card style={styles.summary}>
           <FilterSummary query={query} isDetailed>
-            <TextButton
-              label="List"
-              icon="list"
-              onPress={() => navigation.navigate("Category", { category })}
-            />
+            <TextButton label="List" icon="list" onPress={handleOpenList} />
           </FilterSummary>
         </Card>
       )}

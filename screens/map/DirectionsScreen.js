@@ -2,7 +2,6 @@
 
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import BackButton from "../../components/common/BackButton.js";
 import Card from "../../components/common/Card.js";
@@ -20,7 +19,6 @@ import { hasCoordinates } from "../../utils/geo.js";
 import { joinDetails } from "../../utils/text.js";
 
 function RouteMap({ destination, onMoveTo }) {
-  const insets = useSafeAreaInsets();
   const directions = useDirections(destination);
   const distanceText = useDistanceText(destination);
   return (
@@ -28,9 +26,10 @@ function RouteMap({ destination, onMoveTo }) {
       label="Map of the route"
       selectedPin={destination}
       directions={directions}
-      bottomInset={insets.bottom}
+
       header={
         <OriginControls
+          isCollapsed
           leading={<BackButton isFloating />}
           onMoveTo={onMoveTo}
         />

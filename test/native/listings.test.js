@@ -38,7 +38,9 @@ describe("category list", () => {
   it("keeps a price filter after a restart", async () => {
     await renderApp({ path: "category/dine", guide });
     fireEvent.press(screen.getByRole("button", { name: "Price" }));
-    await act(async () => fireEvent.press(screen.getByText("$$ · Moderate")));
+    await act(async () =>
+      fireEvent.press(screen.getByText("$$ · Moderate (1)")),
+    );
 
     await renderApp({ path: "category/dine", guide });
     expect(getListedNames()).toEqual(["South Cafe"]);

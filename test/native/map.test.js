@@ -70,7 +70,7 @@ async function openDirections() {
   await openMap();
   await pressFeature(findPinFeature(cafe));
   fireEvent.press(screen.getByRole("button", { name: "Directions" }));
-  await screen.findByText(/min walk/);
+  await screen.findByLabelText(/min walk/);
 }
 
 describe("map", () => {
@@ -156,6 +156,12 @@ describe("map", () => {
         android: `https://www.google.com/maps/dir/?api=1&destination=${cafe.lat},${cafe.lng}&travelmode=walking`,
       }),
     );
+  });
+
+  it("says that the map is unavailable when its style fails to load", async () => {
+    await openMap();
+    act(() => screen.UNSAFE_getByType(MapView).props.onMapLoadingError());
+    expect(screen.getByText("The map is unavailable")).toBeOnTheScreen();
   });
 
   it("mounts no map view without a token", async () => {

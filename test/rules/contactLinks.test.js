@@ -2,7 +2,11 @@
 
 import { expect } from "chai";
 
-import { formatWebsite, getPhoneUrl } from "../../utils/contactLinks.js";
+import {
+  formatPhone,
+  formatWebsite,
+  getPhoneUrl,
+} from "../../utils/contactLinks.js";
 import { getShareText } from "../../utils/shareText.js";
 
 describe("contact links", () => {
@@ -13,6 +17,16 @@ describe("contact links", () => {
   ]) {
     it(`dials ${phone} as ${expectedUrl}`, () => {
       expect(getPhoneUrl(phone)).to.equal(expectedUrl);
+    });
+  }
+
+  for (const [phone, expectedText] of [
+    ["+1 -805-555-0142", "(805) 555-0142"],
+    ["805.555.0142", "(805) 555-0142"],
+    ["+47 22 55 01 42", "+47 22 55 01 42"],
+  ]) {
+    it(`shows ${phone} as ${expectedText}`, () => {
+      expect(formatPhone(phone)).to.equal(expectedText);
     });
   }
 
