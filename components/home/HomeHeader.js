@@ -30,7 +30,7 @@ export default function HomeHeader({ children }) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 196,
+    minHeight: 204,
     alignItems: "flex-start",
     padding: spacing.lg,
     paddingTop: spacing.xl - 4,

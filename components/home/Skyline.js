@@ -6,7 +6,7 @@ import Svg, { Circle, Path, Rect } from "react-native-svg";
 import { artworkColors as colors, palette } from "../../theme/palette.js";
 import Palm from "./Palm.js";
 
-const SKYLINE_HEIGHT = 150;
+const SKYLINE_HEIGHT = 158;
 // The scene is anchored at the right edge; a wider screen reveals more of its left.
 const SCENE_WIDTH = 680;
 
@@ -81,7 +81,7 @@ export default function Skyline() {
       {PALMS.map((palm) => (
         <Palm key={palm.x} y={139} {...palm} />
       ))}
-      <Rect y={138} width={SCENE_WIDTH} height={12} fill={colors.sea} />
+      <Rect y={138} width={SCENE_WIDTH} height={20} fill={colors.sea} />
     </Svg>
   );
 }
