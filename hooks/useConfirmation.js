@@ -1,10 +1,12 @@
 // Drives a ConfirmSheet from async code.
 
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 /** `confirm(props)` opens the sheet and resolves to the answer. Spread `sheetProps` on one ConfirmSheet. */
 export function useConfirmation() {
   const [request, setRequest] = useState(null);
+  // A request that is replaced or unmounted resolves as declined.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   function confirm(props) {
     return new Promise((resolve) => setRequest({ props, resolve }));

@@ -32,15 +32,25 @@ export function reloadEntries(kind) {
   return queryClient.fetchQuery({ ...getListQueryOptions(kind), staleTime: 0 });
 }
 
+function mergeEntries(entries, savedEntries, deletedId) {
+  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  entriesById.delete(deletedId);
+  for (const entry of savedEntries) {
+    // Keeps `redemptionCount`, which only the list provides.
+    entriesById.set(entry.id, { ...entriesById.get(entry.id), ...entry });
+  }
+  return [...entriesById.values()];
+}
+
 /** Applies a completed write to the cached list, so that the list need not be downloaded again. */
 export async function applyWrite(kind, { savedEntries = [], deletedId }) {
   const { queryKey } = getListQueryOptions(kind);
   // A download in flight may predate the write, so it is restarted.
   const wasFetching = queryClient.isFetching({ queryKey }) > 0;
   await queryClient.cancelQueries({ queryKey });
-  const staleIds = new Set([deletedId, ...savedEntries.map(({ id }) => id)]);
-  queryClient.setQueryData(queryKey, (entries) =>
-    entries?.filter(({ id }) => !staleIds.has(id)).concat(savedEntries),
+  queryClient.setQueryData(
+    queryKey,
+    (entries) => entries && mergeEntries(entries, savedEntries, deletedId),
   );
   if (wasFetching) {
     queryClient.invalidateQueries({ queryKey });
@@ -70,9 +80,11 @@ export async function deleteEntry(kind, id) {
 export async function changeStatuses(rows, status) {
   const allFailures = [];
   for (const kind of EDITOR_KIND_KEYS) {
+    // The top rows are sent last, so that a list sorted by last edit keeps its order.
     const ids = rows
       .filter((row) => row.kind === kind)
-      .map((row) => row.entry.id);
+      .map((row) => row.entry.id)
+      .reverse();
     for (let start = 0; start < ids.length; start += STATUS_BATCH_SIZE) {
       const batch = ids.slice(start, start + STATUS_BATCH_SIZE);
       const { items, failures } = await sendStatusChange(kind, batch, status);

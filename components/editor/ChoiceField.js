@@ -1,6 +1,9 @@
 // One choice among a few pills, bound to the form value `name`.
 
+import { StyleSheet } from "react-native";
+
 import { useFormField } from "../../hooks/useFormField.js";
+import { spacing } from "../../theme/tokens.js";
 import Pill from "../common/Pill.js";
 import FieldFrame from "./FieldFrame.js";
 import PillGroup from "./PillGroup.js";
@@ -16,6 +19,7 @@ export default function ChoiceField({ name, options }) {
             key={pillProps.label}
             role="radio"
             isSelected={optionValue === value}
+            style={styles.option}
             onPress={() => onChange(optionValue)}
             {...pillProps}
           />
@@ -24,3 +28,7 @@ export default function ChoiceField({ name, options }) {
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  option: { flexGrow: 1, paddingHorizontal: spacing.xs },
+});

@@ -14,6 +14,7 @@ import {
 import { getRowSubtitle } from "../../utils/editor/entryText.js";
 import { getListingIcon } from "../../utils/listingIcon.js";
 import { getCardPhotoUrl } from "../../utils/photoUrls.js";
+import { formatCount } from "../../utils/text.js";
 import Card from "../common/Card.js";
 import Photo from "../common/Photo.js";
 import Tag from "../common/Tag.js";
@@ -37,6 +38,7 @@ function ContentRow({ row, isSelected, onToggle, onOpen }) {
     getVisibilityHint(row, nowMs, cityDate),
   );
   const title = getEntryTitle(row.kind, row.entry);
+  const { redemptionCount } = row.entry;
   return (
     <Card style={[styles.card, isSelected && styles.selected]}>
       <Checkbox
@@ -53,6 +55,11 @@ function ContentRow({ row, isSelected, onToggle, onOpen }) {
           <Hint numberOfLines={1}>{getRowSubtitle(row, today)}</Hint>
           <View style={styles.status}>
             <Tag {...STATUS_STYLES[row.entry.status]} />
+            {redemptionCount > 0 && (
+              <Hint variant="caption">
+                Redeemed {formatCount(redemptionCount, "time")}
+              </Hint>
+            )}
             {hint && (
               <Typography variant="captionStrong" color={palette.warning}>
                 {hint}

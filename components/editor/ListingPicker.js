@@ -24,6 +24,13 @@ import Hint from "./Hint.js";
 const MAX_MATCHES = 8;
 
 function getRowProps(listing) {
+  if (!listing) {
+    return {
+      icon: "help-circle-outline",
+      title: "Listing not found",
+      subtitle: "Someone has just added or deleted it.",
+    };
+  }
   return {
     icon: getListingIcon(listing),
     title: listing.name,
@@ -79,7 +86,7 @@ export default function ListingPicker({
         <RowGroup>
           <ListRow {...getRowProps(chosenListing)} trailing={changeButton} />
         </RowGroup>
-        {chosenListing.status !== "published" && (
+        {chosenListing && chosenListing.status !== "published" && (
           <Banner message={hiddenMessage} />
         )}
       </>
@@ -119,7 +126,7 @@ export default function ListingPicker({
   return (
     <FieldFrame ref={viewRef} label={label} error={error}>
       {!listings && renderLoadStatus()}
-      {listings && (chosenListing ? renderChoice() : renderSearch())}
+      {listings && (value ? renderChoice() : renderSearch())}
     </FieldFrame>
   );
 }

@@ -8,7 +8,11 @@ import { CITY_CENTER, CITY_NAME } from "../../constants/city.js";
 import { STREET_ZOOM } from "../../constants/mapLayers.js";
 import { useSetFormValues } from "../../hooks/useFormField.js";
 import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens.js";
-import { formatPin, parsePin } from "../../utils/editor/typedPin.js";
+import {
+  formatPin,
+  isExactPlace,
+  parsePin,
+} from "../../utils/editor/typedPin.js";
 import { isInsideCity } from "../../utils/geo.js";
 import Banner from "../common/Banner.js";
 import TextButton from "../common/TextButton.js";
@@ -50,10 +54,9 @@ export default function PinField({ category, canImport = false }) {
   }
 
   function handlePlaceSelect(place) {
-    if (place.isApproximate) {
-      setCamera({ center: place, zoom: STREET_ZOOM });
-    } else {
-      setCamera({ center: place, zoom: PIN_ZOOM });
+    const isExact = isExactPlace(place);
+    setCamera({ center: place, zoom: isExact ? PIN_ZOOM : STREET_ZOOM });
+    if (isExact) {
       setFormValues(formatPin(place));
     }
   }

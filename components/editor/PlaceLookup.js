@@ -3,6 +3,7 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
+import { isExactPlace } from "../../utils/editor/typedPin.js";
 import { parseOsmRef } from "../../utils/osmRef.js";
 import Banner from "../common/Banner.js";
 import PlaceResults from "../origin/PlaceResults.js";
@@ -38,7 +39,7 @@ export default function PlaceLookup({ canImport, onSelect }) {
       {canImport && (
         <OpenMapImport place={selectedPlace} typedOsmRef={typedOsmRef} />
       )}
-      {selectedPlace?.isApproximate && (
+      {selectedPlace && !isExactPlace(selectedPlace) && (
         <Banner
           tone="accent"
           message="That location is approximate, so only the map has moved. Tap the exact spot."

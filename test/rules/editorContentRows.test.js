@@ -6,9 +6,11 @@ import { getCityDate } from "../../utils/cityTime.js";
 import {
   buildContentRows,
   filterContentRows,
+  getEntryTitle,
   getVisibilityHint,
 } from "../../utils/editor/contentRows.js";
 import { describeDeletionEffects } from "../../utils/editor/deletionEffects.js";
+import { applyRefusals, collectRefusals } from "../../utils/editor/refusals.js";
 import {
   filterSuggestions,
   rankByFrequency,
@@ -41,7 +43,9 @@ const ENTRIES_BY_KIND = {
 describe("content rows", () => {
   function listTitles(filters) {
     const rows = buildContentRows(ENTRIES_BY_KIND);
-    return filterContentRows(rows, filters).map((row) => row.title);
+    return filterContentRows(rows, filters).map(({ kind, entry }) =>
+      getEntryTitle(kind, entry),
+    );
   }
 
   it("sorts by last edit, then by title", () => {
@@ -66,6 +70,24 @@ describe("content rows", () => {
 
   it("finds a deal by the name of its listing", () => {
     expect(listTitles({ query: "rosies pie" })).to.deep.equal(["Free pie"]);
+  });
+});
+
+describe("refusals of a bulk status change", () => {
+  const rows = buildContentRows(ENTRIES_BY_KIND);
+  const refusals = collectRefusals(rows, [{ id: "diner", message: "Why." }]);
+
+  it("moves a refused row to the front, with its message", () => {
+    expect(applyRefusals(rows, refusals)[0]).to.nested.include({
+      "entry.id": "diner",
+      refusalMessage: "Why.",
+    });
+  });
+
+  it("drops the message once the entry has been edited", () => {
+    const updatedAt = "2027-02-01T00:00:00.000Z";
+    const editedRows = [{ entry: buildEntry("diner", { updatedAt }) }];
+    expect(applyRefusals(editedRows, refusals)).to.deep.equal(editedRows);
   });
 });
 

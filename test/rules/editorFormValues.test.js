@@ -17,6 +17,7 @@ import {
   planImport,
   toFormValues,
 } from "../../utils/editor/formValues.js";
+import { isExactPlace } from "../../utils/editor/typedPin.js";
 
 const { listings: LISTING_FORM, events: EVENT_FORM } = FORM_DEFINITIONS;
 const LISTING_ID = "0b0e7c1e-58a4-4a5b-9d53-6f1c2a7e9d10";
@@ -178,4 +179,16 @@ describe("planImport", () => {
       "lng",
     );
   });
+});
+
+describe("isExactPlace", () => {
+  for (const [kind, isApproximate, expected] of [
+    ["address", false, true],
+    ["address", true, false],
+    ["street", false, false],
+  ]) {
+    it(`is ${expected} for kind ${kind} with isApproximate ${isApproximate}`, () => {
+      expect(isExactPlace({ kind, isApproximate })).to.equal(expected);
+    });
+  }
 });

@@ -1,8 +1,14 @@
 // Builds and filters the rows of the editor's content list.
 
-import { hasEventEnded } from "../visibility.js";
+import { memoizeByIdentity } from "../memoize.js";
 import { describeStreetImage } from "../streetImageText.js";
 import { foldText } from "../text.js";
+import { hasEventEnded } from "../visibility.js";
+
+// A street image has no name, so it is found by its credit.
+const getFoldedName = memoizeByIdentity((entry) =>
+  foldText(entry.name ?? entry.title ?? entry.credit ?? ""),
+);
 
 // Compares code units: ISO instants sort that way, and a collator is too slow on Hermes for thousands of rows.
 function compareText(first, second) {
@@ -19,7 +25,7 @@ export function getEntryTitle(kind, entry) {
 }
 
 /**
- * Returns one `{ kind, entry, title, listing, searchText }` per entry, last edited first, then by title.
+ * Returns one `{ kind, entry, listing, searchText }` per entry, last edited first, then by name.
  * `listing` is the listing of a deal or the venue of an event.
  */
 export function buildContentRows(entriesByKind) {
@@ -28,11 +34,11 @@ export function buildContentRows(entriesByKind) {
   );
   const rows = Object.entries(entriesByKind).flatMap(([kind, entries]) =>
     entries.map((entry) => {
-      const title = getEntryTitle(kind, entry);
       const listing = listingsById.get(entry.listingId ?? entry.venueListingId);
-      const relatedName = listing?.name ?? entry.credit ?? "";
-      const searchText = foldText(`${title} ${relatedName}`);
-      return { kind, entry, title, listing, searchText };
+      const searchText = listing
+        ? `${getFoldedName(entry)} ${getFoldedName(listing)}`
+        : getFoldedName(entry);
+      return { kind, entry, listing, searchText };
     }),
   );
   return rows.sort(

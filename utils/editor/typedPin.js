@@ -19,3 +19,8 @@ export function parsePin(texts) {
   const lng = LONGITUDE_SCHEMA.safeParse(texts.lng);
   return lat.success && lng.success ? { lat: lat.data, lng: lng.data } : null;
 }
+
+/** Whether a looked-up `place` may set the pin. A street's point is anywhere along it. */
+export function isExactPlace({ isApproximate, kind }) {
+  return !isApproximate && kind !== "street";
+}
