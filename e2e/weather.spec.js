@@ -101,3 +101,15 @@ test("weather loads as soon as the connection returns", async ({
 
   await expect(page.getByText("68°F Clear")).toBeVisible();
 });
+
+test("a clock that is an hour fast does not make new weather stale", async ({
+  page,
+}) => {
+  await page.clock.setFixedTime(Date.now() + HOUR_MS);
+
+  await page.goto("/");
+
+  await expect(
+    page.getByRole("button", { name: "68°F Clear" }),
+  ).not.toContainText("Updated");
+});

@@ -46,7 +46,8 @@ export function useEventCalendar() {
     changeFilters: (filters) =>
       changeSelection({ ...filters, month: null, selectedDate: null }),
     selectMonth: (month) => changeSelection({ month, selectedDate: null }),
-    selectDate: (selectedDate) => changeSelection({ selectedDate }),
+    selectDate: (selectedDate) =>
+      changeSelection({ month: calendar.month, selectedDate }),
     clearFilters: () => changeSelection(INITIAL_SELECTION),
   };
 }

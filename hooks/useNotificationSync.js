@@ -1,4 +1,4 @@
-// The app-wide notification tasks: event reminders, deal notices, and opening what was tapped.
+// The app-wide notification tasks: event reminders, deal notifications, and opening what was tapped.
 
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useMemo } from "react";
@@ -13,7 +13,10 @@ import {
 } from "../stores/notificationPermissionStore.js";
 import { useSettingsStore } from "../stores/settingsStore.js";
 import { showSnackbar } from "../stores/snackbarStore.js";
-import { parseNoticeId, planDealNotices } from "../utils/notices.js";
+import {
+  parseNotificationId,
+  planDealNotifications,
+} from "../utils/notifications.js";
 
 /** Returns null, rather than an empty list, until `kind` has been received. */
 function useReceivedItems(kind) {
@@ -45,19 +48,19 @@ function useEventReminders(push) {
 
 function announceDeals(push, newDeals) {
   if (useSettingsStore.getState().notifyDeals) {
-    const notices = planDealNotices(
+    const notifications = planDealNotifications(
       newDeals,
       useGuideStore.getState().listings.items,
     );
-    // A notice that the system rejects needs no message: the deal is in the guide anyway.
+    // A notification that the system rejects needs no message: the deal is in the guide anyway.
     Promise.allSettled(
-      notices.map(({ id, text }) => push.scheduleLocal(id, null, text)),
+      notifications.map(({ id, text }) => push.scheduleLocal(id, null, text)),
     );
   }
 }
 
-function openNotice(navigation, noticeId) {
-  const { route, targetId } = parseNoticeId(noticeId);
+function openNotification(navigation, notificationId) {
+  const { route, targetId } = parseNotificationId(notificationId);
   navigation.navigate(route.name, route.params ?? { id: targetId }, {
     pop: true,
   });
@@ -77,12 +80,14 @@ export function useNotificationSync() {
     const subscriptions = [
       watchNotificationPermission(push),
       push.onDeals((newDeals) => announceDeals(push, newDeals)),
-      push.onOpen((noticeId) => openNotice(navigation, noticeId)),
+      push.onOpen((notificationId) =>
+        openNotification(navigation, notificationId),
+      ),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [push, navigation]);
 
-  // Deals are reported while notices are off too, so turning them on announces no old ones.
+  // Deals are reported while notifications are off too, so turning them on announces no old ones.
   useEffect(() => {
     if (push.isAvailable && deals) {
       push.reportDeals(deals);

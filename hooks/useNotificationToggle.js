@@ -28,8 +28,12 @@ export function useNotificationToggle(settingName) {
   }
 
   async function setEnabled(shouldEnable) {
-    const isEnabled = shouldEnable && (await requestPermission());
-    await useSettingsStore.save({ [settingName]: isEnabled });
+    try {
+      const isEnabled = shouldEnable && (await requestPermission());
+      await useSettingsStore.save({ [settingName]: isEnabled });
+    } catch {
+      showSnackbar("Notifications couldn't be turned on. Please try again.");
+    }
   }
 
   // A choice can arrive from the account before this phone has permission; the switch then shows off.

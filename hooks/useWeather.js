@@ -12,10 +12,10 @@ import {
 import { isSnapshotStale } from "../utils/weather.js";
 
 export function useWeather() {
-  const snapshot = useWeatherStore((state) => state.snapshot);
+  const { snapshot, clockSkewMs } = useWeatherStore();
   const { isPending, error } = useWeatherRequestStore();
   const nowMs = useClockStore((state) => state.nowMs);
-  const isStale = !snapshot || isSnapshotStale(snapshot, nowMs);
+  const isStale = !snapshot || isSnapshotStale(snapshot, nowMs - clockSkewMs);
 
   useEffect(() => {
     if (!isStale) {

@@ -3,7 +3,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import { parseNoticeId } from "../utils/notices.js";
+import { parseNotificationId } from "../utils/notifications.js";
 import { createDealWatcher } from "./dealWatcher.js";
 
 const ANDROID_CHANNELS = {
@@ -53,9 +53,9 @@ export const pushService = {
     return granted;
   },
 
-  /** Replaces any pending notice with the same `id`. A null `date` shows the notice now. */
+  /** Replaces any pending notification with the same `id`. A null `date` shows the notification now. */
   async scheduleLocal(id, date, text) {
-    const { title, channelId } = parseNoticeId(id);
+    const { title, channelId } = parseNotificationId(id);
     await createAndroidChannels();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
@@ -77,7 +77,7 @@ export const pushService = {
     return requests.map(({ identifier }) => identifier);
   },
 
-  /** Calls `handler(id)` for each tapped notice, including one that launched the app. Returns a function that unsubscribes. */
+  /** Calls `handler(id)` for each tapped notification, including one that launched the app. Returns a function that unsubscribes. */
   onOpen(handler) {
     function handleResponse({ notification }) {
       Notifications.clearLastNotificationResponse();

@@ -1,6 +1,6 @@
 // Keeps a PushService's pending reminders equal to those that the saved events call for.
 
-import { parseNoticeId, planReminders } from "../utils/notices.js";
+import { parseNotificationId, planReminders } from "../utils/notifications.js";
 
 export function createReminderScheduler(push) {
   // What this run last scheduled under each id. It starts empty, so a launch reschedules everything once.
@@ -26,7 +26,9 @@ export function createReminderScheduler(push) {
 
   async function applyUpdate(eventIds, events) {
     if (!events) {
-      await cancelReminders((id) => eventIds.has(parseNoticeId(id).targetId));
+      await cancelReminders((id) =>
+        eventIds.has(parseNotificationId(id).targetId),
+      );
       return;
     }
     const reminders = planReminders(

@@ -7,7 +7,7 @@ import { createPersistedStore } from "./persistedStore.js";
 
 export const useWeatherStore = createPersistedStore({
   name: "weather",
-  initialState: { snapshot: null },
+  initialState: { snapshot: null, clockSkewMs: 0 },
   isValid: ({ snapshot }) =>
     Number.isFinite(snapshot.current.tempC) &&
     snapshot.daily.every((day) => day.date),
@@ -26,7 +26,7 @@ export async function refreshWeather() {
   }
   useWeatherRequestStore.setState({ isPending: true });
   try {
-    await useWeatherStore.save({ snapshot: await fetchWeather() });
+    await useWeatherStore.save(await fetchWeather());
     useWeatherRequestStore.setState({ isPending: false, error: null });
   } catch (error) {
     useWeatherRequestStore.setState({ isPending: false, error });

@@ -4,7 +4,7 @@
 
 import { addDays, getCityDate, parseCityDateTime } from "./cityTime.js";
 
-const SATURDAY_WEEKDAY = 6;
+const FRIDAY_WEEKDAY = 5;
 const SUNDAY_WEEKDAY = 7;
 
 /** Returns `{ event, startMs, lastMs }`. The end is exclusive, so an event that ends at midnight stays on its own day. */
@@ -38,9 +38,17 @@ function addMonths(month, monthCount) {
     .toFormat("yyyy-MM");
 }
 
-// Both take dates or months, which sort as text, and ignore null.
-const getEarliest = (...values) => values.filter(Boolean).sort().shift();
-const getLatest = (...values) => values.filter(Boolean).sort().pop();
+/** `otherDate` may be null. */
+function getLaterDate(date, otherDate) {
+  return otherDate && otherDate > date ? otherDate : date;
+}
+
+/** Returns the first day with an event, or null. `spans` are sorted, and none ends before `from`. */
+function findFirstEventDate(spans, from) {
+  return spans.length > 0
+    ? getLaterDate(from, getCityDate(spans[0].startMs))
+    : null;
+}
 
 function filterOverlapping(spans, startMs, endMs) {
   return spans.filter((span) => span.startMs < endMs && span.lastMs >= startMs);
@@ -61,10 +69,7 @@ function groupByDay(spans, range, maxRowCount) {
   let earliestDate = range.from;
   let rowCount = 0;
   while (remainingSpans.length > 0 && rowCount < maxRowCount) {
-    const date = getLatest(
-      earliestDate,
-      getCityDate(remainingSpans[0].startMs),
-    );
+    const date = findFirstEventDate(remainingSpans, earliestDate);
     const nextDay = parseCityDateTime(date).plus({ days: 1 });
     const dayEndMs = nextDay.toMillis();
     const events = filterOverlapping(remainingSpans, -Infinity, dayEndMs).map(
@@ -81,13 +86,12 @@ function groupByDay(spans, range, maxRowCount) {
   return { days, rowCount, hasMoreDays: remainingSpans.length > 0 };
 }
 
-/** Returns `[{ date, eventCount }]` from `range.from` to the end of its month or of the range. */
+/** Returns `[{ date, eventCount }]` for each day of `range`. */
 function countByDay(spans, range) {
-  let day = parseCityDateTime(range.from);
-  const lastDate = getEarliest(range.to, day.endOf("month").toISODate());
-  const monthSpans = filterByRange(spans, { from: range.from, to: lastDate });
+  const monthSpans = filterByRange(spans, range);
   const monthDays = [];
-  const lastDay = parseCityDateTime(lastDate);
+  let day = parseCityDateTime(range.from);
+  const lastDay = parseCityDateTime(range.to);
   while (day <= lastDay) {
     const nextDay = day.plus({ days: 1 });
     const eventCount = filterOverlapping(
@@ -101,36 +105,51 @@ function countByDay(spans, range) {
   return monthDays;
 }
 
+/** Returns the part of `month` that lies in `range`. */
+function getMonthRange(month, { from, to }) {
+  const lastDate = parseCityDateTime(month).endOf("month").toISODate();
+  return {
+    from: getLaterDate(from, `${month}-01`),
+    to: to && to < lastDate ? to : lastDate,
+  };
+}
+
 /**
  * Applies `selection`, `{ from, to, subcategories, month, selectedDate }`, to sorted `spans`.
- * `monthDays` fills the month strip. `days` is the selected day, or every day from the strip's first on.
+ * `month` defaults to that of the first match, and `monthDays` fills its strip. `days` is the selected
+ * day; without one it runs to the filter's last day or, failing that, to the end of the month.
  * `previousMonth` and `nextMonth` are null where there is nothing more to see.
  */
 export function buildCalendar(spans, selection, { today, maxRowCount }) {
   const { to, subcategories } = selection;
-  const from = getLatest(today, selection.from);
-  const matches = filterByRange(spans, { from, to }).filter(
+  const from = getLaterDate(today, selection.from);
+  const spansInRange = filterByRange(spans, { from, to });
+  const matches = spansInRange.filter(
     ({ event }) =>
       subcategories.length === 0 || subcategories.includes(event.subcategory),
   );
 
-  const month = getLatest(getMonth(from), selection.month);
+  const openingDate = selection.month
+    ? `${selection.month}-01`
+    : findFirstEventDate(matches, from);
+  const month = getMonth(getLaterDate(from, openingDate));
+  const monthRange = getMonthRange(month, { from, to });
   const nextMonth = addMonths(month, 1);
-  const hasLaterEvents =
-    filterByRange(matches, { from: `${nextMonth}-01`, to }).length > 0;
-  const visibleRange = { from: getLatest(from, `${month}-01`), to };
+  const laterMatches = filterByRange(matches, { from: `${nextMonth}-01`, to });
+
   const selectedDate =
-    selection.selectedDate && getLatest(from, selection.selectedDate);
+    selection.selectedDate && getLaterDate(from, selection.selectedDate);
   const listRange = selectedDate
     ? { from: selectedDate, to: selectedDate }
-    : visibleRange;
+    : { from: monthRange.from, to: to ?? monthRange.to };
 
   return {
+    eventsInRange: spansInRange.map(({ event }) => event),
     matchCount: matches.length,
     month,
     previousMonth: month > getMonth(from) ? addMonths(month, -1) : null,
-    nextMonth: hasLaterEvents ? nextMonth : null,
-    monthDays: countByDay(matches, visibleRange),
+    nextMonth: laterMatches.length > 0 ? nextMonth : null,
+    monthDays: countByDay(matches, monthRange),
     selectedDate,
     ...groupByDay(matches, listRange, maxRowCount),
   };
@@ -143,7 +162,7 @@ export function listRangePresets(today) {
     { label: "Today", from: today, to: today },
     {
       label: "This weekend",
-      from: addDays(today, Math.max(0, SATURDAY_WEEKDAY - weekday)),
+      from: addDays(today, Math.max(0, FRIDAY_WEEKDAY - weekday)),
       to: addDays(today, SUNDAY_WEEKDAY - weekday),
     },
     { label: "Next 7 days", from: today, to: addDays(today, 6) },

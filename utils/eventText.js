@@ -1,7 +1,7 @@
 // Describes when an event runs, in the city's time.
 
 import { formatCityTime, getCityDate } from "./cityTime.js";
-import { formatDay, formatFullDate } from "./dateText.js";
+import { formatDate, formatDay, formatFullDate } from "./dateText.js";
 import { getEventSpan } from "./eventCalendar.js";
 
 /** `endTime` is null for an event without a duration, and `lastDate` is null for one on a single day. */
@@ -39,4 +39,10 @@ export function formatEventSchedule(event, today) {
   return lastDate
     ? `${firstDay}, ${startTime}\nto ${formatFullDate(lastDate, today)}, ${endTime}`
     : `${firstDay}\n${formatTimeRange(startTime, endTime)}`;
+}
+
+/** Returns the end of an event of several days, as in "Jan 17, 8 AM". */
+export function formatEventEnd(event, today) {
+  const { lastDate, endTime } = getEventTimes(event);
+  return `${formatDate(lastDate, today, "LLL d")}, ${endTime}`;
 }

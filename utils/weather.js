@@ -69,10 +69,10 @@ export function formatUpdatedTime(fetchedAt, today) {
   const date = getCityDate(fetchedAt);
   const dayPrefix =
     date === today ? "" : `${formatDate(date, today, "ccc, LLL d")}, `;
-  return `Updated ${dayPrefix}${toCityDateTime(fetchedAt).toFormat("h:mm a")}${getZoneSuffix(fetchedAt)}`;
+  return `Updated ${dayPrefix}${toCityDateTime(fetchedAt).toFormat("h:mm\u00a0a")}${getZoneSuffix(fetchedAt)}`;
 }
 
-/** A snapshot from the future counts too: the device's clock is wrong, so its age is unknown. */
+/** A snapshot from the future counts too: the device's clock was set back, so its age is unknown. */
 export function isSnapshotStale({ fetchedAt }, nowMs) {
   return Math.abs(nowMs - Date.parse(fetchedAt)) > MAX_SNAPSHOT_AGE_MS;
 }

@@ -3,6 +3,7 @@
 import { memo } from "react";
 
 import { useListing } from "../../hooks/useGuide.js";
+import { useDistanceText } from "../../hooks/useOrigin.js";
 import { useClockStore } from "../../stores/clockStore.js";
 import { palette, tones } from "../../theme/palette.js";
 import { formatEventTime } from "../../utils/eventText.js";
@@ -18,7 +19,8 @@ function EventListItem({ event, onPress }) {
     (state) => Date.parse(event.startsAt) <= state.nowMs,
   );
   const venue = useListing(event.venueListingId);
-  const details = joinDetails(venue?.name, event.priceText);
+  const distanceText = useDistanceText(event);
+  const details = joinDetails(venue?.name ?? distanceText, event.priceText);
 
   return (
     <EntryCard

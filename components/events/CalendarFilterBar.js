@@ -53,7 +53,7 @@ export default function CalendarFilterBar({ calendar }) {
       )}
       {openSheet === "type" && (
         <SubcategorySheet
-          entries={calendar.events}
+          entries={calendar.eventsInRange}
           value={subcategories}
           onChange={(value) => changeFilters({ subcategories: value })}
           {...sheetProps}

@@ -11,23 +11,50 @@ import Sheet from "../common/Sheet.js";
 
 const ANY_DATES = { label: "Any dates", from: null, to: null };
 
+function isRangeReversed({ from, to }) {
+  return from !== null && to !== null && to < from;
+}
+
 export default function DateRangeSheet({
   range,
   today,
   doneLabel,
   onChange,
+  onClose,
   ...sheetProps
 }) {
   const presets = [ANY_DATES, ...listRangePresets(today)];
   const activePreset = presets.find(
     ({ from, to }) => from === range.from && to === range.to,
   );
-  const isReversed = range.from && range.to && range.to < range.from;
+  const isReversed = isRangeReversed(range);
+
+  function handleFirstDayChange(from) {
+    onChange({
+      from,
+      to: isRangeReversed({ ...range, from }) ? null : range.to,
+    });
+  }
+
+  // The last day is kept while it is being typed, when its year is still too small.
+  function handleClose() {
+    if (isReversed) {
+      onChange({ to: null });
+    }
+    onClose();
+  }
 
   return (
     <Sheet
       title="Dates"
-      footer={<ActionButton label={doneLabel} onPress={sheetProps.onClose} />}
+      footer={
+        <ActionButton
+          label={doneLabel}
+          isDisabled={isReversed}
+          onPress={onClose}
+        />
+      }
+      onClose={handleClose}
       {...sheetProps}
     >
       <View
@@ -48,7 +75,7 @@ export default function DateRangeSheet({
       <DateField
         label="First day"
         value={range.from}
-        onChange={(from) => onChange({ from })}
+        onChange={handleFirstDayChange}
       />
       <DateField
         label="Last day"

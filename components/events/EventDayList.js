@@ -7,32 +7,78 @@ import { CITY_NAME } from "../../constants/city.js";
 import { useClockStore } from "../../stores/clockStore.js";
 import { palette } from "../../theme/palette.js";
 import { spacing } from "../../theme/tokens.js";
-import { isDeviceOnCityTime } from "../../utils/cityTime.js";
-import { formatFullDate, getRelativeDayName } from "../../utils/dateText.js";
+import { isDeviceOnCityTime, parseCityDateTime } from "../../utils/cityTime.js";
+import {
+  formatFullDate,
+  formatPlainDate,
+  getRelativeDayName,
+} from "../../utils/dateText.js";
 import { joinDetails } from "../../utils/text.js";
 import EventListItem from "../cards/EventListItem.js";
+import ActionButton from "../common/ActionButton.js";
 import Banner from "../common/Banner.js";
 import GuideList from "../common/GuideList.js";
 import StatusView from "../common/StatusView.js";
 import SyncBanner from "../common/SyncBanner.js";
 import Typography from "../common/Typography.js";
+import ContinuingEventRow from "./ContinuingEventRow.js";
 
-function buildRows(days, today) {
-  return days.flatMap(({ date, events }) => [
-    {
-      type: "heading",
-      id: date,
-      text: joinDetails(
-        getRelativeDayName(date, today),
-        formatFullDate(date, today),
-      ),
-    },
-    ...events.map((event) => ({
-      type: "event",
-      id: `${date} ${event.id}`,
-      event,
-    })),
-  ]);
+function buildDayRows({ date, events }, today) {
+  const dayStartMs = parseCityDateTime(date).toMillis();
+  const text = joinDetails(
+    getRelativeDayName(date, today),
+    formatFullDate(date, today),
+  );
+  return [
+    { type: "heading", id: date, text },
+    ...events.map((event) => {
+      const isContinuing =
+        date > today && Date.parse(event.startsAt) < dayStartMs;
+      return {
+        type: isContinuing ? "continuation" : "card",
+        id: `${date} ${event.id}`,
+        event,
+      };
+    }),
+  ];
+}
+
+function DayRow({ row: { type, text, event }, today, onOpenEvent }) {
+  if (type === "card") {
+    return <EventListItem event={event} onPress={onOpenEvent} />;
+  }
+  if (type === "continuation") {
+    return (
+      <ContinuingEventRow event={event} today={today} onPress={onOpenEvent} />
+    );
+  }
+  return (
+    <Typography
+      variant="smallStrong"
+      role="heading"
+      aria-level={3}
+      color={palette.muted}
+      style={styles.heading}
+    >
+      {text}
+    </Typography>
+  );
+}
+
+function NextMonthButton({ calendar }) {
+  const { nextMonth, selectedDate, selection, hasMoreDays } = calendar;
+  const isAtMonthEnd = !selectedDate && !selection.to && !hasMoreDays;
+  if (!nextMonth || !isAtMonthEnd) {
+    return null;
+  }
+  return (
+    <ActionButton
+      label={`Show ${formatPlainDate(nextMonth, "LLLL")}`}
+      variant="secondary"
+      style={styles.nextMonth}
+      onPress={() => calendar.selectMonth(nextMonth)}
+    />
+  );
 }
 
 function EmptyDays({ calendar }) {
@@ -57,6 +103,9 @@ function EmptyDays({ calendar }) {
         }}
       />
     );
+  }
+  if (calendar.matchCount > 0) {
+    return <StatusView icon="calendar-outline" title="Nothing this month" />;
   }
   return (
     <StatusView
@@ -88,23 +137,13 @@ function ListNotes() {
 export default function EventDayList({ calendar, onOpenEvent }) {
   const { days, today, selection } = calendar;
   const listRef = useRef(null);
-  const rows = useMemo(() => buildRows(days, today), [days, today]);
+  const rows = useMemo(
+    () => days.flatMap((day) => buildDayRows(day, today)),
+    [days, today],
+  );
   const renderRow = useCallback(
-    ({ item }) =>
-      item.type === "event" ? (
-        <EventListItem event={item.event} onPress={onOpenEvent} />
-      ) : (
-        <Typography
-          variant="smallStrong"
-          role="heading"
-          aria-level={3}
-          color={palette.muted}
-          style={styles.heading}
-        >
-          {item.text}
-        </Typography>
-      ),
-    [onOpenEvent],
+    ({ item }) => <DayRow row={item} today={today} onOpenEvent={onOpenEvent} />,
+    [today, onOpenEvent],
   );
 
   useEffect(() => {
@@ -119,6 +158,7 @@ export default function EventDayList({ calendar, onOpenEvent }) {
       getItemType={(row) => row.type}
       onEndReached={calendar.showMoreDays}
       ListHeaderComponent={ListNotes}
+      ListFooterComponent={<NextMonthButton calendar={calendar} />}
       ListEmptyComponent={<EmptyDays calendar={calendar} />}
     />
   );
@@ -126,5 +166,6 @@ export default function EventDayList({ calendar, onOpenEvent }) {
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.xs },
+  nextMonth: { marginTop: spacing.lg },
   note: { marginBottom: spacing.sm },
 });

@@ -1,5 +1,6 @@
 // One month's days in a scrolling row, with a dot on each day that has events.
 
+import { useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { palette, tones } from "../../theme/palette.js";
@@ -10,14 +11,14 @@ import Card from "../common/Card.js";
 import IconButton from "../common/IconButton.js";
 import Typography from "../common/Typography.js";
 
-function DayButton({ date, eventCount, isToday, isSelected, onPress }) {
+function DayButton({ date, eventCount, isToday, isSelected, ...cardProps }) {
   return (
     <Card
       role="checkbox"
       aria-checked={isSelected}
       label={`${formatPlainDate(date, "cccc, LLLL d")}, ${formatCount(eventCount, "event")}`}
       style={[styles.day, isSelected && styles.selectedDay]}
-      onPress={onPress}
+      {...cardProps}
     >
       <Typography
         variant={isToday ? "captionStrong" : "caption"}
@@ -45,7 +46,17 @@ function DayButton({ date, eventCount, isToday, isSelected, onPress }) {
 }
 
 export default function MonthStrip({ calendar }) {
-  const { month, previousMonth, nextMonth, selectedDate } = calendar;
+  const { month, previousMonth, nextMonth, selectedDate, monthDays, today } =
+    calendar;
+  const scrollRef = useRef(null);
+  const openingDay = monthDays.find(
+    ({ date, eventCount }) => date === today || eventCount > 0,
+  );
+
+  function scrollToDay({ nativeEvent: { layout } }) {
+    scrollRef.current?.scrollTo({ x: layout.x - spacing.lg, animated: false });
+  }
+
   return (
     <View style={styles.strip}>
       <View style={styles.header}>
@@ -73,17 +84,19 @@ export default function MonthStrip({ calendar }) {
       </View>
       <ScrollView
         // A new first day starts a new row, at its left end.
-        key={calendar.monthDays[0]?.date}
+        key={monthDays[0]?.date}
+        ref={scrollRef}
         horizontal
         contentContainerStyle={styles.days}
       >
-        {calendar.monthDays.map(({ date, eventCount }) => (
+        {monthDays.map(({ date, eventCount }) => (
           <DayButton
             key={date}
             date={date}
             eventCount={eventCount}
-            isToday={date === calendar.today}
+            isToday={date === today}
             isSelected={date === selectedDate}
+            onLayout={date === openingDay?.date ? scrollToDay : undefined}
             onPress={() =>
               calendar.selectDate(date === selectedDate ? null : date)
             }

@@ -3,6 +3,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { openLink } from "../../stores/linkActions.js";
+import { palette } from "../../theme/palette.js";
 import { spacing } from "../../theme/tokens.js";
 import Touchable from "../common/Touchable.js";
 import Typography from "../common/Typography.js";
@@ -13,7 +14,12 @@ const LICENSE_URL = "https://creativecommons.org/licenses/by/4.0/";
 function CreditLink({ label, url }) {
   return (
     <Touchable role="link" style={styles.link} onPress={() => openLink(url)}>
-      <Typography variant="caption" style={styles.label}>
+      <Typography
+        variant="caption"
+        color={palette.muted}
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </Touchable>
@@ -22,7 +28,7 @@ function CreditLink({ label, url }) {
 
 export default function WeatherCredit({ isCompact = false }) {
   if (isCompact) {
-    return <CreditLink label="Open-Meteo" url={PROVIDER_URL} />;
+    return <CreditLink label="Weather by Open-Meteo" url={PROVIDER_URL} />;
   }
   return (
     <View style={styles.row}>

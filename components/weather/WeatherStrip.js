@@ -1,4 +1,4 @@
-// The current temperature as a pill for Home's header, with the data credit.
+// The current temperature as a pill for Home's header, with the data credit in the header's top right corner.
 
 import { StyleSheet, View } from "react-native";
 
@@ -15,7 +15,6 @@ import {
 } from "../../utils/weather.js";
 import Card from "../common/Card.js";
 import Icon from "../common/Icon.js";
-import Touchable from "../common/Touchable.js";
 import Typography from "../common/Typography.js";
 import WeatherCredit from "./WeatherCredit.js";
 import WeatherIcon from "./WeatherIcon.js";
@@ -38,10 +37,10 @@ export default function WeatherStrip({ onPress }) {
     snapshot && isStale ? formatUpdatedTime(snapshot.fetchedAt, today) : null;
 
   return (
-    <Card style={styles.pill}>
-      <Touchable
+    <>
+      <Card
         label={joinDetails(snapshot && "Weather", summary, updatedText)}
-        style={styles.button}
+        style={styles.pill}
         onPress={onPress}
       >
         {snapshot && <WeatherIcon conditions={snapshot.current} size={20} />}
@@ -54,13 +53,13 @@ export default function WeatherStrip({ onPress }) {
           )}
         </View>
         <Icon name="chevron-forward" size={14} />
-      </Touchable>
+      </Card>
       {snapshot && (
         <View style={styles.credit}>
           <WeatherCredit isCompact />
         </View>
       )}
-    </Card>
+    </>
   );
 }
 
@@ -68,23 +67,12 @@ const styles = StyleSheet.create({
   pill: {
     maxWidth: "100%",
     flexDirection: "row",
-    borderRadius: MIN_TOUCH_SIZE / 2,
-  },
-  button: {
-    flexShrink: 1,
-    flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
+    borderRadius: MIN_TOUCH_SIZE / 2,
   },
   text: { flexShrink: 1 },
-  credit: {
-    justifyContent: "center",
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.md,
-    borderLeftWidth: 1,
-    borderColor: palette.border,
-  },
+  credit: { position: "absolute", top: 0, right: spacing.lg },
 });

@@ -1,14 +1,31 @@
-// A PushService that uses timers and shows each notice in the app's snackbar.
+// A PushService that uses timers and shows each notification in the app's snackbar.
 
 import { createDealWatcher } from "../../services/dealWatcher.js";
-import { showSnackbar } from "../../stores/snackbarStore.js";
-import { parseNoticeId } from "../../utils/notices.js";
+import { showSnackbar, useSnackbarStore } from "../../stores/snackbarStore.js";
+import { parseNotificationId } from "../../utils/notifications.js";
 
 // setTimeout fires at once for a longer delay, which is about 25 days.
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
 const timersById = new Map();
 const openHandlers = new Set();
+
+/** There is one snackbar, so a notification waits until the current message is dismissed. */
+function showWhenSnackbarIsFree(id, text) {
+  const unsubscribe = useSnackbarStore.subscribe(showIfFree);
+
+  function showIfFree() {
+    if (useSnackbarStore.getState().snackbar === null) {
+      unsubscribe();
+      showSnackbar(`${parseNotificationId(id).title}: ${text}`, {
+        label: "Open",
+        onPress: () => openHandlers.forEach((handler) => handler(id)),
+      });
+    }
+  }
+
+  showIfFree();
+}
 
 function cancel(id) {
   clearTimeout(timersById.get(id));
@@ -26,10 +43,7 @@ function scheduleLocal(id, date, text) {
     timersById.set(id, timer);
     return;
   }
-  showSnackbar(`${parseNoticeId(id).title}: ${text}`, {
-    label: "Open",
-    onPress: () => openHandlers.forEach((handler) => handler(id)),
-  });
+  showWhenSnackbarIsFree(id, text);
 }
 
 export const localPushService = {

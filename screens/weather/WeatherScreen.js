@@ -1,5 +1,8 @@
 // Current conditions and the five-day forecast.
 
+import { useState } from "react";
+import { RefreshControl } from "react-native";
+
 import Banner from "../../components/common/Banner.js";
 import RowGroup from "../../components/common/RowGroup.js";
 import Screen from "../../components/common/Screen.js";
@@ -71,6 +74,13 @@ function Forecast({ snapshot, isStale, units }) {
 export default function WeatherScreen() {
   const weather = useWeather();
   const units = useSettingsStore((state) => state.units);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    await refreshWeather();
+    setIsRefreshing(false);
+  }
 
   return (
     <Screen
@@ -82,7 +92,11 @@ export default function WeatherScreen() {
         />
       }
     >
-      <ScrollBody>
+      <ScrollBody
+        refreshControl={
+          <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} />
+        }
+      >
         {weather.snapshot ? (
           <Forecast {...weather} units={units} />
         ) : (

@@ -7,6 +7,8 @@ export function createWeatherController(dependencies) {
 
   return {
     async sendWeather(_request, response) {
+      // The app reads Date to tell the snapshot's age when the device's clock is wrong.
+      response.append("Access-Control-Expose-Headers", "Date");
       response.json(await weatherService.getSnapshot());
     },
   };

@@ -91,6 +91,19 @@ describe("Add to calendar", () => {
 });
 
 describe("events calendar", () => {
+  it("shows an event's later days as compact rows", async () => {
+    const festival = createEvent({
+      startsAt: "2090-06-10T17:00:00Z",
+      endsAt: "2090-06-12T17:00:00Z",
+    });
+    await renderApp({ path: "events", guide: { events: [festival] } });
+
+    expect(screen.getAllByTestId("event-card")).toHaveLength(1);
+    expect(
+      screen.getAllByText("Continues until Jun 12, 2090, 10 AM"),
+    ).toHaveLength(2);
+  });
+
   it("filters by type", async () => {
     await renderApp({ path: "events", guide });
     fireEvent.press(screen.getByRole("button", { name: "Type" }));

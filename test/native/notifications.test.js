@@ -1,4 +1,4 @@
-// Event reminders and deal notices through expo-notifications.
+// Event reminders and deal notifications through expo-notifications.
 
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
@@ -134,7 +134,7 @@ describe("a saved event's reminder", () => {
   });
 });
 
-describe("deal notices", () => {
+describe("deal notifications", () => {
   it("announce nothing on the first sync", async () => {
     await renderApp({ guide: null });
     await saveSettings({ notifyDeals: true });
@@ -168,7 +168,7 @@ describe("deal notices", () => {
   });
 });
 
-describe("tapping a notice", () => {
+describe("tapping a notification", () => {
   it("opens the event when it launches the app", async () => {
     Notifications.getLastNotificationResponse.mockReturnValueOnce(
       createResponse(`event/${concert.id}`),

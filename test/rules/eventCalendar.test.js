@@ -96,6 +96,26 @@ describe("event calendar", () => {
     ).to.deep.equal(["2027-01-16"]);
   });
 
+  it("ends the list with the month when the filter has no last day", () => {
+    expect(getListedDates([fridayNight, marchConcert])).to.deep.equal([
+      "2027-01-15",
+    ]);
+  });
+
+  it("lists a date range across months", () => {
+    expect(
+      getListedDates([fridayNight, marchConcert], { to: "2027-03-31" }),
+    ).to.deep.equal(["2027-01-15", "2027-03-20"]);
+  });
+
+  it("offers the types of the events in the date range", () => {
+    const selection = { from: "2027-03-01", subcategories: ["festival"] };
+
+    expect(getCalendar(allEvents, selection).eventsInRange).to.deep.equal([
+      marchConcert,
+    ]);
+  });
+
   it("offers the months from today's to the last event's", () => {
     expect(getCalendar(allEvents)).to.include({
       previousMonth: null,
@@ -110,7 +130,9 @@ describe("event calendar", () => {
   it("stops at the row limit for an event that lasts decades", () => {
     const exhibition = createEvent("2027-01-01T10:00", "2090-01-01T10:00");
 
-    expect(getCalendar([exhibition], {}, { maxRowCount: 40 })).to.include({
+    expect(
+      getCalendar([exhibition], { to: "2080-01-01" }, { maxRowCount: 40 }),
+    ).to.include({
       rowCount: 40,
       hasMoreDays: true,
     });
@@ -180,7 +202,7 @@ describe("event calendar", () => {
   });
 
   for (const [today, from] of [
-    [TODAY, "2027-01-16"],
+    [TODAY, "2027-01-15"],
     ["2027-01-17", "2027-01-17"],
   ]) {
     it(`starts "This weekend" on ${from} when today is ${today}`, () => {

@@ -67,10 +67,10 @@ describe("weather text", () => {
 
   it("adds the day to the update time only when it is not today", () => {
     expect(formatUpdatedTime(FETCHED_AT, "2027-01-12")).to.match(
-      /^Updated 11:05 PM/,
+      /^Updated 11:05\sPM/,
     );
     expect(formatUpdatedTime(FETCHED_AT, "2027-01-13")).to.match(
-      /^Updated Tue, Jan 12, 11:05 PM/,
+      /^Updated Tue, Jan 12, 11:05\sPM/,
     );
   });
 

@@ -1,4 +1,4 @@
-// What notifications say and when they fire. A notice id is "event/<id>", "deal/<id>" or "deals",
+// What notifications say and when they fire. A notification id is "event/<id>", "deal/<id>" or "deals",
 // so the id alone tells what a tap opens.
 
 import { CITY_NAME } from "../constants/city.js";
@@ -10,9 +10,9 @@ import { formatCount } from "./text.js";
 const REMINDER_LEAD_MS = 2 * HOUR_MS;
 // iOS keeps at most 64 pending notifications.
 const MAX_REMINDER_COUNT = 60;
-const MAX_SEPARATE_DEAL_NOTICES = 5;
+const MAX_SEPARATE_DEAL_NOTIFICATIONS = 5;
 
-const NOTICE_TYPES = {
+const NOTIFICATION_TYPES = {
   event: {
     title: "Event reminder",
     channelId: "reminders",
@@ -26,10 +26,10 @@ const NOTICE_TYPES = {
   },
 };
 
-/** Returns the entry of NOTICE_TYPES with `type` and `targetId` added. */
-export function parseNoticeId(noticeId) {
-  const [type, targetId] = noticeId.split("/");
-  return { ...NOTICE_TYPES[type], type, targetId };
+/** Returns the entry of NOTIFICATION_TYPES with `type` and `targetId` added. */
+export function parseNotificationId(notificationId) {
+  const [type, targetId] = notificationId.split("/");
+  return { ...NOTIFICATION_TYPES[type], type, targetId };
 }
 
 function formatReminderText({ title, startsAt }) {
@@ -53,9 +53,9 @@ export function planReminders(events, nowMs) {
     }));
 }
 
-/** Returns `[{ id, text }]`: one notice for each of `deals`, or one summary when there are many. */
-export function planDealNotices(deals, listings) {
-  if (deals.length > MAX_SEPARATE_DEAL_NOTICES) {
+/** Returns `[{ id, text }]`: one notification for each of `deals`, or one summary when there are many. */
+export function planDealNotifications(deals, listings) {
+  if (deals.length > MAX_SEPARATE_DEAL_NOTIFICATIONS) {
     return [
       {
         id: "deals",

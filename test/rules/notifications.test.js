@@ -1,9 +1,12 @@
-// Which reminders and deal notices are planned.
+// Which reminders and deal notifications are planned.
 
 import { expect } from "chai";
 
 import { HOUR_MS } from "../../constants/time.js";
-import { planDealNotices, planReminders } from "../../utils/notices.js";
+import {
+  planDealNotifications,
+  planReminders,
+} from "../../utils/notifications.js";
 
 // Noon in the city.
 const NOW_MS = Date.parse("2027-01-13T20:00:00Z");
@@ -16,7 +19,7 @@ function createEvent(hoursAhead) {
   };
 }
 
-describe("notices", () => {
+describe("notifications", () => {
   it("plans a reminder two hours before the start", () => {
     const [{ id, date, text }] = planReminders([createEvent(5)], NOW_MS);
 
@@ -42,11 +45,11 @@ describe("notices", () => {
     expect(reminders.at(-1).id).to.equal("event/in-62");
   });
 
-  it("summarizes more than five new deals in one notice", () => {
+  it("summarizes more than five new deals in one notification", () => {
     const deals = [1, 2, 3, 4, 5, 6].map((id) => ({ id, title: "Offer" }));
 
-    expect(planDealNotices(deals.slice(1), [])).to.have.lengthOf(5);
-    expect(planDealNotices(deals, [])).to.deep.equal([
+    expect(planDealNotifications(deals.slice(1), [])).to.have.lengthOf(5);
+    expect(planDealNotifications(deals, [])).to.deep.equal([
       { id: "deals", text: "6 offers just arrived in Santa Barbara." },
     ]);
   });
