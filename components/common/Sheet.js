@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette } from "../../theme/palette.js";
 import { columnStyle, radii, spacing } from "../../theme/tokens.js";
 import IconButton from "./IconButton.js";
+import SlideIn from "./SlideIn.js";
 import Typography from "./Typography.js";
 
 /** `hasList` gives `children` a fixed-height area for their own CardList instead of a ScrollView. */
@@ -43,7 +44,7 @@ export default function Sheet({
           style={styles.backdrop}
           onPress={onClose}
         />
-        <View
+        <SlideIn
           style={[
             styles.sheet,
             hasList && styles.listSheet,
@@ -72,7 +73,7 @@ export default function Sheet({
             </ScrollView>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </SlideIn>
       </KeyboardAvoidingView>
     </Modal>
   );

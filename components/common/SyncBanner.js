@@ -9,6 +9,12 @@ export default function SyncBanner({ style }) {
   const hasSyncError = useGuideStore(
     (state) => state.syncError !== null && !state.syncError.isOffline,
   );
+  const hasSavedGuide = useGuideStore(
+    (state) => state.listings.syncedAt !== null,
+  );
+  if (!hasSavedGuide) {
+    return null;
+  }
   if (isOffline) {
     return (
       <Banner

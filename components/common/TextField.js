@@ -1,6 +1,6 @@
 // A labeled text input with an optional hint and error.
 
-import { StyleSheet, TextInput, View } from "react-native";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
 
 import { palette } from "../../theme/palette.js";
 import { fonts, radii, spacing } from "../../theme/tokens.js";
@@ -51,6 +51,10 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: 16,
   },
-  multiline: { minHeight: 120, textAlignVertical: "top" },
+  multiline: {
+    minHeight: 120,
+    textAlignVertical: "top",
+    ...Platform.select({ web: { fieldSizing: "content" } }),
+  },
   invalid: { borderColor: palette.danger },
 });

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
-    gap: 5,
+    gap: 3,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, marginLeft: 3 },
 });

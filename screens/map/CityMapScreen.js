@@ -101,7 +101,7 @@ export default function CityMapScreen({ navigation, route }) {
             label="Look around in AR"
             icon="scan"
             isFloating
-            onPress={() => navigation.navigate("Ar")}
+            onPress={() => navigation.navigate("Ar", category && { category })}
           />
         }
         onPinsPress={selectPins}
