@@ -1,21 +1,39 @@
 // Search-as-you-type over listings and events. Open results refresh whenever the guide changes.
 
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 
 import { fetchSearchResults } from "../services/searchApi.js";
 import { queryClient } from "../stores/queryClient.js";
+import { rankSearchResults } from "../utils/searchRanking.js";
 import { useEvents, useListings } from "./useGuide.js";
+import { useOrigin } from "./useOrigin.js";
 import { useTypeahead } from "./useTypeahead.js";
 
 const QUERY_NAME = "search";
 
+async function fetchQueryAndResults(query, signal) {
+  return { query, results: await fetchSearchResults(query, signal) };
+}
+
 export function useGuideSearch(text) {
   const listings = useListings();
   const events = useEvents();
+  const origin = useOrigin();
+  const { data, error, isFetching, isPlaceholderData, refetch } = useTypeahead(
+    QUERY_NAME,
+    text,
+    fetchQueryAndResults,
+  );
 
   useEffect(() => {
     queryClient.invalidateQueries({ queryKey: [QUERY_NAME] });
   }, [listings, events]);
 
-  return useTypeahead(QUERY_NAME, text, fetchSearchResults);
+  const results = useMemo(
+    () =>
+      data &&
+      rankSearchResults({ ...data, guide: { listings, events }, origin }),
+    [data, listings, events, origin],
+  );
+  return { results, error, isFetching, isPlaceholderData, refetch };
 }

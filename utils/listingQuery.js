@@ -79,7 +79,8 @@ export function filterListings(
   );
 }
 
-function sortByDistance(listings, origin) {
+/** Listings without coordinates come last. */
+export function sortByDistance(listings, origin) {
   const distances = listings.map((listing) =>
     hasCoordinates(listing)
       ? getDistanceMeters(origin, listing)

@@ -14,10 +14,17 @@ import OpenStatus from "../listing/OpenStatus.js";
 import EntryCard from "./EntryCard.js";
 
 /** `onPress` receives the listing. `children` form a footer inside the card. */
-function ListingCard({ listing, onPress, style, children }) {
+function ListingCard({
+  listing,
+  showsAddress = false,
+  onPress,
+  style,
+  children,
+}) {
   const details = joinDetails(
     formatPriceLevel(listing.priceLevel),
     useDistanceText(listing),
+    showsAddress && listing.address,
   );
   const hasDeal = useDealListingIds().has(listing.id);
 

@@ -1,6 +1,6 @@
 // A round search input with a clear button. `label` is also its placeholder.
 
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { MAX_QUERY_LENGTH } from "../../constants/limits.js";
@@ -17,10 +17,18 @@ export default function SearchField({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef(null);
+
+  function handleClear() {
+    onChangeText("");
+    inputRef.current.focus();
+  }
+
   return (
     <View style={[styles.field, isFocused && styles.focused, style]}>
       <Icon name="search" color={palette.muted} />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -41,7 +49,7 @@ export default function SearchField({
           label="Clear search"
           icon="close-circle"
           color={palette.muted}
-          onPress={() => onChangeText("")}
+          onPress={handleClear}
         />
       )}
     </View>

@@ -72,7 +72,13 @@ export default function SearchResultList({
           />
         );
       case "listing":
-        return <ListingCard listing={row.entry} onPress={onOpenListing} />;
+        return (
+          <ListingCard
+            listing={row.entry}
+            showsAddress
+            onPress={onOpenListing}
+          />
+        );
       case "event":
         return <EventListItem event={row.entry} onPress={onOpenEvent} />;
       case "limit":

@@ -7,13 +7,8 @@ import SearchFailure from "./SearchFailure.js";
 import SearchResultList from "./SearchResultList.js";
 
 export default function SearchResults({ text, onOpenListing, onOpenEvent }) {
-  const {
-    data: results,
-    error,
-    isFetching,
-    isPlaceholderData,
-    refetch,
-  } = useGuideSearch(text);
+  const { results, error, isFetching, isPlaceholderData, refetch } =
+    useGuideSearch(text);
 
   if (error) {
     return (

@@ -2,11 +2,15 @@
 
 import { applyInBatches, coalesceRefreshes } from "./indexRefresh.js";
 import { createSearchIndex } from "./searchIndex.js";
+import { TYPE_SYNONYMS } from "./typeSynonyms.js";
 
 const ENTRY_DESCRIBERS = {
   listings: (listing) => ({
     name: listing.name,
-    keywords: [listing.subcategory, listing.category],
+    keywords: [listing.subcategory, listing.category].flatMap((type) => [
+      type,
+      TYPE_SYNONYMS.get(type),
+    ]),
     text: [
       listing.description,
       listing.address,

@@ -23,6 +23,7 @@ const STOP_WORDS = new Set([
   "on",
   "the",
   "to",
+  "where",
   "with",
 ]);
 // Bounds the work of one query.

@@ -31,6 +31,7 @@ const SYNONYM_PAIRS = [
   ["harbour", "harbor"],
   ["mt", "mount"],
   ["st", "saint"],
+  ["taco", "taqueria"],
   ["theatre", "theater"],
 ];
 const MIN_PLURAL_LENGTH = 4;
@@ -69,6 +70,8 @@ function getSingular(term) {
 
 /** Returns `term`, its singular and its synonyms, all of which count as exact matches. */
 export function listEquivalentTerms(term) {
-  const synonyms = SYNONYM_PAIRS.filter((pair) => pair.includes(term)).flat();
+  const synonyms = SYNONYM_PAIRS.filter((pair) =>
+    pair.includes(getSingular(term)),
+  ).flat();
   return [...new Set([term, getSingular(term), ...synonyms])];
 }

@@ -51,6 +51,20 @@ for (const storageType of STORAGE_TYPES) {
       });
     });
 
+    for (const [query, fields] of [
+      ["winery", { subcategory: "wine tasting" }],
+      ["where to sleep", { category: "stay" }],
+      ["tacos", { name: "Taquería El Zorzal" }],
+    ]) {
+      it(`finds ${JSON.stringify(fields)} by the synonym "${query}"`, async () => {
+        const listing = await createIndexedEntry(
+          "listings",
+          buildListing(fields),
+        );
+        expect((await searchGuide(query)).listings).to.deep.equal([listing]);
+      });
+    }
+
     it("finds an amenity typed without its hyphen", async () => {
       const listing = await createIndexedEntry(
         "listings",
