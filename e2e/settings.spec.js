@@ -29,6 +29,26 @@ test("the sign-in pages are accessible", async ({ page }) => {
   await expectAccessible(popup);
 });
 
+test("a sign-in form ignores a second submit while the first is pending", async ({
+  page,
+}) => {
+  await page.goto("/sign-in");
+  const popup = await openSignInPopup(page);
+  await popup.getByLabel("Email address").fill(VISITOR_EMAIL);
+
+  const preventedStates = await popup.locator("form").evaluate((form) => {
+    const states = [];
+    window.addEventListener("submit", (event) =>
+      states.push(event.defaultPrevented),
+    );
+    form.requestSubmit();
+    form.requestSubmit();
+    return states;
+  });
+
+  expect(preventedStates).toEqual([false, true]);
+});
+
 test("a second tab shares the session and saves its units to the account", async ({
   page,
   context,

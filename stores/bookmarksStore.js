@@ -7,13 +7,20 @@ import {
   BOOKMARK_TARGET_TYPES,
   findBookmark,
 } from "../utils/bookmarkChanges.js";
+import { formatCount } from "../utils/text.js";
 import { enqueueEntry, getPendingPayloads } from "./outboxStore.js";
 import { createPersistedStore } from "./persistedStore.js";
 import { getProfile } from "./sessionStore.js";
-import { showSnackbar } from "./snackbarStore.js";
+import { showSnackbar, useSnackbarStore } from "./snackbarStore.js";
 
 // Keeps a request under MAX_JSON_BODY_BYTES even when every name has the maximum length.
 const UPLOAD_BATCH_SIZE = 250;
+const UNDO_ACTION = {
+  label: "Undo",
+  onPress: () => undoableBookmarks.forEach(addBookmark),
+};
+
+let undoableBookmarks = [];
 
 export const useBookmarksStore = createPersistedStore({
   name: "bookmarks",
@@ -56,17 +63,24 @@ export function removeBookmark({ targetType, targetId }) {
   saveChanges({ remove: [{ targetType, targetId }] });
 }
 
-/** Undo restores the bookmark with its original date. */
+/** Undo restores, with their original dates, all the bookmarks removed while it was on screen. */
 export function removeBookmarkWithUndo(target) {
   const bookmark = findBookmark(useBookmarksStore.getState().bookmarks, target);
   if (!bookmark) {
     return;
   }
   removeBookmark(bookmark);
-  showSnackbar(`Removed ${target.name ?? "the bookmark"}.`, {
-    label: "Undo",
-    onPress: () => addBookmark(bookmark),
-  });
+
+  const isUndoVisible =
+    useSnackbarStore.getState().snackbar?.action === UNDO_ACTION;
+  undoableBookmarks = isUndoVisible
+    ? [...undoableBookmarks, bookmark]
+    : [bookmark];
+  const subject =
+    undoableBookmarks.length === 1 && target.name
+      ? target.name
+      : formatCount(undoableBookmarks.length, "bookmark");
+  showSnackbar(`Removed ${subject}.`, UNDO_ACTION);
 }
 
 /** Queues every bookmark on the device as an addition, which merges it into the account. */

@@ -25,12 +25,13 @@ export async function redeemDeal({ id, deal, listing }) {
   }
 
   const now = new Date();
-  // The code and names are copied, so that the code stays readable if the deal leaves the guide.
+  // The deal's text is copied, so that the code stays readable if the deal leaves the guide.
   const redemption = {
     id,
     dealId: deal.id,
     code: deal.code,
     title: deal.title,
+    terms: deal.terms,
     listingName: listing.name,
     codeDeadlineMs: now.getTime() + CODE_DISPLAY_MS,
   };

@@ -37,6 +37,13 @@ export function countRemainingUses(deal, redemptions) {
   return Math.max(0, deal.maxPerDevice - usedCount);
 }
 
+/** Returns "your only use" or "use 2 of 3". */
+export function formatNextUse({ maxPerDevice }, remainingUses) {
+  return maxPerDevice === 1
+    ? "your only use"
+    : `use ${maxPerDevice - remainingUses + 1} of ${maxPerDevice}`;
+}
+
 /** Returns 0 without a `redemption`. Setting the clock back cannot raise it above the full duration. */
 export function getRemainingCodeSeconds(redemption, nowMs) {
   const remainingMs = redemption ? redemption.codeDeadlineMs - nowMs : 0;

@@ -14,15 +14,15 @@ import { MAX_COLUMN_WIDTH, radii, spacing } from "../../theme/tokens.js";
 import Icon from "../common/Icon.js";
 import Typography from "../common/Typography.js";
 
-const START_DISTANCE = 10;
-const REMOVE_DISTANCE = 110;
+const START_DISTANCE_PT = 10;
+const REMOVE_DISTANCE_PT = 110;
 const ANIMATION_CONFIG = {
   duration: 160,
   useNativeDriver: Platform.OS !== "web",
 };
 
 function isLeftSwipe(_event, { dx, dy }) {
-  return dx < -START_DISTANCE && Math.abs(dx) > 2 * Math.abs(dy);
+  return dx < -START_DISTANCE_PT && Math.abs(dx) > 2 * Math.abs(dy);
 }
 
 /** `onRemove` must keep its identity between renders, or a gesture in progress restarts. */
@@ -46,7 +46,7 @@ export default function SwipeToRemove({ onRemove, children }) {
       onPanResponderMove: (_event, { dx }) =>
         translateX.setValue(Math.min(0, dx)),
       onPanResponderRelease: (_event, { dx }) =>
-        dx < -REMOVE_DISTANCE
+        dx < -REMOVE_DISTANCE_PT
           ? animateTo(-MAX_COLUMN_WIDTH, onRemove)
           : cancelSwipe(),
       onPanResponderTerminate: cancelSwipe,

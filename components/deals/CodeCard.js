@@ -1,5 +1,6 @@
 // A redeemed deal's code with its countdown, or a notice once the time is over.
 
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SECOND_MS } from "../../constants/time.js";
@@ -14,7 +15,30 @@ import Card from "../common/Card.js";
 import StatusView from "../common/StatusView.js";
 import Typography from "../common/Typography.js";
 
-const MAX_LARGE_CODE_LENGTH = 8;
+const MAX_FONT_SIZE_PT = 40;
+const MIN_WIDTH_PT = 230;
+// Slightly above the average width of the bold font's capitals. A wider code wraps and is never cut off.
+const CHARACTER_WIDTH_EM = 0.74;
+
+function FittedCode({ code }) {
+  const [width, setWidth] = useState(MIN_WIDTH_PT);
+  const fontSize = Math.min(
+    MAX_FONT_SIZE_PT,
+    width / (code.length * CHARACTER_WIDTH_EM),
+  );
+  return (
+    <Typography
+      selectable
+      maxFontSizeMultiplier={1.3}
+      style={[styles.text, styles.code, { fontSize }]}
+      onLayout={({ nativeEvent }) =>
+        setWidth(Math.max(MIN_WIDTH_PT, nativeEvent.layout.width))
+      }
+    >
+      {code}
+    </Typography>
+  );
+}
 
 export default function CodeCard({ code, remainingSeconds }) {
   if (remainingSeconds === 0) {
@@ -37,17 +61,7 @@ export default function CodeCard({ code, remainingSeconds }) {
         Show this code to the staff
       </Typography>
       <View style={styles.codeFrame}>
-        <Typography
-          selectable
-          maxFontSizeMultiplier={1.3}
-          style={[
-            styles.text,
-            styles.code,
-            code.length <= MAX_LARGE_CODE_LENGTH && styles.largeCode,
-          ]}
-        >
-          {code}
-        </Typography>
+        <FittedCode code={code} />
       </View>
       <Typography
         role="timer"
@@ -79,13 +93,7 @@ const styles = StyleSheet.create({
     borderColor: palette.highlight,
     backgroundColor: tones.deal.tint,
   },
-  code: {
-    fontFamily: fonts.bold,
-    fontSize: 26,
-    lineHeight: 34,
-    letterSpacing: 1,
-  },
-  largeCode: { fontSize: 40, lineHeight: 50 },
+  code: { fontFamily: fonts.bold, lineHeight: 50 },
   countdown: { fontVariant: ["tabular-nums"] },
   track: { borderRadius: radii.pill, backgroundColor: palette.accentTint },
   progress: {

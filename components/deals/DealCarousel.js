@@ -10,7 +10,7 @@ import TextButton from "../common/TextButton.js";
 import DealSummary from "./DealSummary.js";
 
 const MAX_DEAL_COUNT = 10;
-const CARD_WIDTH = 240;
+const CARD_WIDTH_PT = 268;
 
 /** `onOpenDeal` receives the deal. */
 export default function DealCarousel({ onOpenDeal, onSeeAll }) {
@@ -35,7 +35,7 @@ export default function DealCarousel({ onOpenDeal, onSeeAll }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         decelerationRate="fast"
-        snapToInterval={CARD_WIDTH + spacing.md}
+        snapToInterval={CARD_WIDTH_PT + spacing.md}
         style={styles.scrollView}
         contentContainerStyle={styles.cards}
       >
@@ -45,7 +45,7 @@ export default function DealCarousel({ onOpenDeal, onSeeAll }) {
             style={styles.card}
             onPress={() => onOpenDeal(deal)}
           >
-            <DealSummary deal={deal} maxLineCount={2} />
+            <DealSummary deal={deal} isCompact />
           </Card>
         ))}
       </ScrollView>
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   // Extends through the page gutter, so that cards scroll to the screen's edges.
   scrollView: { marginHorizontal: -spacing.lg },
   cards: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  card: { width: CARD_WIDTH, padding: spacing.lg },
+  card: { width: CARD_WIDTH_PT, padding: spacing.lg },
 });

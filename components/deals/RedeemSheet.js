@@ -4,13 +4,30 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
 import { useListing } from "../../hooks/useGuide.js";
-import { redeemDeal } from "../../stores/redemptionsStore.js";
-import { CODE_DISPLAY_MINUTES } from "../../utils/deals.js";
+import {
+  redeemDeal,
+  useRedemptionsStore,
+} from "../../stores/redemptionsStore.js";
+import {
+  CODE_DISPLAY_MINUTES,
+  countRemainingUses,
+  formatNextUse,
+} from "../../utils/deals.js";
 import ConfirmSheet from "../common/ConfirmSheet.js";
 
 export default function RedeemSheet({ deal, onClose, onShowCode }) {
   const listing = useListing(deal.listingId);
   const [redemptionId] = useState(randomUUID);
+  const remainingUses = useRedemptionsStore(({ redemptions }) =>
+    countRemainingUses(
+      deal,
+      redemptions.filter(({ id }) => id !== redemptionId),
+    ),
+  );
+  const paragraphs = [
+    `${deal.title}: ${deal.terms}`,
+    `This is ${formatNextUse(deal, remainingUses)}. The code shows for ${CODE_DISPLAY_MINUTES} minutes, so wait until you're at ${listing.name}.`,
+  ];
 
   async function handleConfirm() {
     await redeemDeal({ id: redemptionId, deal, listing });
@@ -22,7 +39,7 @@ export default function RedeemSheet({ deal, onClose, onShowCode }) {
     <ConfirmSheet
       isVisible
       title="Redeem this deal now?"
-      message={`The code for “${deal.title}” shows for only ${CODE_DISPLAY_MINUTES} minutes, so wait until you're at ${listing.name}.`}
+      message={paragraphs.join("\n\n")}
       confirmLabel="Redeem now"
       cancelLabel="Not yet"
       onConfirm={handleConfirm}

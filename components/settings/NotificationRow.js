@@ -1,9 +1,9 @@
-// The switch for one kind of notification.
+// The switch for one kind of notification. The whole row is the control.
 
+import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 
 import { useNotificationToggle } from "../../hooks/useNotificationToggle.js";
-import { spacing } from "../../theme/tokens.js";
 import ListRow from "../common/ListRow.js";
 
 export default function NotificationRow({
@@ -25,18 +25,26 @@ export default function NotificationRow({
   }
   return (
     <ListRow
+      role="switch"
+      label={title}
+      aria-checked={isEnabled}
       icon={icon}
       title={title}
       subtitle={subtitle}
       trailing={
-        // The native Switch does not read aria-label.
-        <Switch
-          accessibilityLabel={title}
-          hitSlop={spacing.md}
-          value={isEnabled}
-          onValueChange={setEnabled}
-        />
+        <View aria-hidden inert style={styles.indicator}>
+          <Switch
+            accessibilityLabel={title}
+            value={isEnabled}
+            onValueChange={setEnabled}
+          />
+        </View>
       }
+      onPress={() => setEnabled(!isEnabled)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: "none" },
+});

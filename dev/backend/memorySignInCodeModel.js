@@ -11,11 +11,15 @@ export function createMemorySignInCodeModel({
       const existingRows = [...signInCodes.values()].filter(
         ({ email }) => email === row.email,
       );
-      if (existingRows.length >= maxCodeCount) {
+      if (signInCodes.has(row.id) || existingRows.length >= maxCodeCount) {
         return false;
       }
       signInCodes.set(row.id, { ...row, attemptCount: 0, isUsed: false });
       return true;
+    },
+
+    async hasSignInCode(id) {
+      return signInCodes.has(id);
     },
 
     async incrementAttemptCount(id) {

@@ -20,7 +20,7 @@ const INTRODUCTION = {
 const EXPIRED_INTRODUCTION = {
   title: "Please sign in again",
   message:
-    "Your sign-in has expired. Nothing is lost, and you'll pick up where you left off.",
+    "You've been signed out on this device. After signing in, you'll return to where you were.",
 };
 const INTERRUPTED_INTRODUCTION = {
   title: "Signing in didn't finish",

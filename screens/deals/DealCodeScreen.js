@@ -1,6 +1,7 @@
 // The full-screen code of a redeemed deal. It reads only the stored redemption, so it works offline.
 
 import { useIsFocused } from "@react-navigation/native";
+import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
@@ -18,6 +19,8 @@ export default function DealCodeScreen({ navigation, route }) {
   const { id } = route.params;
   const { redemption, remainingSeconds } = useDealCode(id);
   const isFocused = useIsFocused();
+  // Releasing the lock rejects if a browser never granted it.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
     if (!redemption) {
@@ -57,6 +60,13 @@ export default function DealCodeScreen({ navigation, route }) {
           </Typography>
         </View>
         <CodeCard code={redemption.code} remainingSeconds={remainingSeconds} />
+        <Typography
+          variant="small"
+          color={palette.onAccent}
+          style={styles.text}
+        >
+          {redemption.terms}
+        </Typography>
       </ScrollBody>
     </SafeAreaView>
   );

@@ -22,6 +22,12 @@ const PRIVACY_STATEMENTS = [
       "Distances are worked out on your device. Only Directions sends us your starting point, and we don't keep it.",
   },
   {
+    icon: "search-outline",
+    title: "Your searches",
+    subtitle:
+      "What you type in Search and Move To is sent to us to find matches. We don't store it with your account.",
+  },
+  {
     icon: "camera-outline",
     title: "Your camera",
     subtitle:
@@ -31,7 +37,7 @@ const PRIVACY_STATEMENTS = [
     icon: "pricetag-outline",
     title: "Deals",
     subtitle:
-      "Redeeming sends us the deal, the time and a random number that stands for this device. We don't link them to your account.",
+      "Redeeming sends us the deal, the time and a random number that stands for this device. They are never stored with your account.",
   },
   {
     icon: "person-outline",

@@ -51,9 +51,10 @@ export function createSignInPageController(dependencies) {
   }
 
   async function submitEmail({ authorization, body }, response) {
-    const { email } = parseInput(EMAIL_FORM_SCHEMA, body);
+    const { email, idempotencyKey } = parseInput(EMAIL_FORM_SCHEMA, body);
     const codeId = await signInCodeService.sendCode({
       email,
+      idempotencyKey,
       codeChallenge: authorization.code_challenge,
     });
     response.send(

@@ -5,11 +5,12 @@ import { createHash } from "node:crypto";
 import { contentSecurityPolicy } from "helmet";
 
 import { NATIVE_REDIRECT_URI } from "../../constants/account.js";
+import { SIGN_IN_SCRIPT } from "../views/signInScript.js";
 import { SIGN_IN_STYLES } from "../views/signInStyles.js";
 
-const STYLES_HASH = createHash("sha256")
-  .update(SIGN_IN_STYLES)
-  .digest("base64");
+function getHashSource(inlineText) {
+  return `'sha256-${createHash("sha256").update(inlineText).digest("base64")}'`;
+}
 
 export function setSignInPageHeaders({ settings }) {
   const setPolicy = contentSecurityPolicy({
@@ -20,7 +21,8 @@ export function setSignInPageHeaders({ settings }) {
       frameAncestors: ["'none'"],
       fontSrc: ["'self'"],
       imgSrc: ["data:"],
-      styleSrc: [`'sha256-${STYLES_HASH}'`],
+      scriptSrc: [getHashSource(SIGN_IN_SCRIPT)],
+      styleSrc: [getHashSource(SIGN_IN_STYLES)],
       // Browsers also apply form-action to the redirect that follows a form.
       formAction: [
         "'self'",

@@ -3,7 +3,5 @@
 import { createHmac } from "node:crypto";
 
 export function hashSecret(key, parts) {
-  return createHmac("sha256", key)
-    .update(JSON.stringify(parts))
-    .digest("base64url");
+  return createHmac("sha256", key).update(JSON.stringify(parts)).digest("hex");
 }

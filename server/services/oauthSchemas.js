@@ -48,10 +48,11 @@ export const EMAIL_FORM_SCHEMA = z.object({
     .toLowerCase()
     .max(MAX_EMAIL_LENGTH, EMAIL_MESSAGE)
     .pipe(z.email(EMAIL_MESSAGE)),
+  idempotencyKey: z.string().optional(),
 });
 
 export const CODE_FORM_SCHEMA = z.object({
-  codeId: z.uuid("Ask for a new code."),
+  codeId: z.string("Ask for a new code.").regex(/^[\da-f]{32}$/),
   code: z
     .string(CODE_MESSAGE)
     .overwrite((text) => text.normalize("NFKC").replace(/[\s-]/g, ""))

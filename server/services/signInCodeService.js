@@ -44,9 +44,21 @@ export function createSignInCodeService({ models, settings, mailer, logger }) {
     return hashSecret(settings.tokenSecret, [codeId, codeChallenge, code]);
   }
 
-  /** Returns the id that `verifyCode` needs. */
-  async function sendCode({ email, codeChallenge }) {
-    const codeId = randomUUID();
+  /** Returns 32 hex digits, which PostgreSQL accepts as a uuid. */
+  function deriveCodeId(email, idempotencyKey) {
+    return hashSecret(settings.tokenSecret, [email, idempotencyKey]).slice(
+      0,
+      32,
+    );
+  }
+
+  /** Returns the id that `verifyCode` needs. A reload repeats `idempotencyKey` and sends nothing. */
+  async function sendCode({
+    email,
+    codeChallenge,
+    idempotencyKey = randomUUID(),
+  }) {
+    const codeId = deriveCodeId(email, idempotencyKey);
     const code = generateCode();
     const codeHash = hashCode({ codeId, codeChallenge, code });
 
@@ -55,6 +67,9 @@ export function createSignInCodeService({ models, settings, mailer, logger }) {
       { id: codeId, email, codeHash, createdAt: new Date() },
       MAX_SIGN_IN_CODES_PER_HOUR,
     );
+    if (!isInserted && (await codes.hasSignInCode(codeId))) {
+      return codeId;
+    }
     if (!isInserted) {
       throw new HttpError(
         429,
@@ -73,7 +88,7 @@ export function createSignInCodeService({ models, settings, mailer, logger }) {
       await codes.deleteSignInCode(codeId);
       throw new HttpError(
         502,
-        "We couldn't send the email. Check the address and try again.",
+        "We couldn't send the email just now. Please try again in a few minutes.",
       );
     }
     return codeId;

@@ -1,5 +1,7 @@
 // Sign-in on two release server processes that share one database and one SMTP listener.
 
+import { createHash } from "node:crypto";
+
 import { expect } from "chai";
 import request from "supertest";
 
@@ -52,13 +54,14 @@ describe("sign-in across server processes", () => {
     });
   });
 
-  it("stores a hash instead of the code", async () => {
+  it("stores a keyed hash instead of the code", async () => {
     const { codeId, code } = await flow.requestSignInCode(email);
     const { rows } = await backend.pool.query(
       "SELECT code_hash FROM sign_in_codes WHERE id = $1",
       [codeId],
     );
-    expect(rows[0].code_hash).to.have.length(43).and.not.include(code);
+    const unkeyedHash = createHash("sha256").update(code).digest("hex");
+    expect(rows[0].code_hash).to.have.length(64).and.not.equal(unkeyedHash);
   });
 
   it("shares the hourly code limit", async () => {

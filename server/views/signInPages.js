@@ -1,5 +1,7 @@
 // The HTML of the sign-in pages. URLs are relative to /auth/, so a proxy may add a path prefix.
 
+import { randomUUID } from "node:crypto";
+
 import escapeHtml from "escape-html";
 
 import {
@@ -7,6 +9,7 @@ import {
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from "../../constants/account.js";
 import { CITY_NAME } from "../../constants/city.js";
+import { SIGN_IN_SCRIPT } from "./signInScript.js";
 import { SIGN_IN_STYLES } from "./signInStyles.js";
 
 function renderLayout(title, contentHtml) {
@@ -18,6 +21,7 @@ function renderLayout(title, contentHtml) {
   <title>${title} · Paseo</title>
   <link rel="icon" href="data:,">
   <style>${SIGN_IN_STYLES}</style>
+  <script>${SIGN_IN_SCRIPT}</script>
 </head>
 <body>
   <header><p>Paseo · ${CITY_NAME}</p></header>
@@ -58,7 +62,7 @@ export function renderEmailPage({ authorization, email, errorMessage }) {
     "Sign in",
     `<p>We'll email you a code. There is no password to remember.</p>
     <form method="post" action="authorize">
-      ${renderHiddenInputs(authorization)}${fieldHtml}
+      ${renderHiddenInputs({ ...authorization, idempotencyKey: randomUUID() })}${fieldHtml}
       <button type="submit">Send code</button>
     </form>
     <p class="note">New here? Signing in creates your free account. We use your address only to sign you in.</p>`,
@@ -85,7 +89,7 @@ export function renderCodePage({
     `<p>We sent ${isResent ? "a new" : "a"} ${SIGN_IN_CODE_LENGTH}-digit code to <strong>${escapeHtml(email)}</strong>.
       It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.</p>
     <form method="post" action="authorize-code">
-      ${renderHiddenInputs({ ...authorization, email, codeId })}${fieldHtml}
+      ${renderHiddenInputs({ ...authorization, email, codeId, idempotencyKey: randomUUID() })}${fieldHtml}
       <button type="submit">Sign in</button>
       <button type="submit" class="secondary" formaction="authorize" formnovalidate>Send a new code</button>
     </form>

@@ -37,6 +37,7 @@ input[aria-invalid="true"] { border-color: ${palette.danger}; }
 #code { font-size: 1.5rem; font-weight: 700; letter-spacing: 0.3em; text-align: center; }
 button { margin-top: 16px; border: 0; background: ${palette.accent}; color: ${palette.onAccent}; font-weight: 700; cursor: pointer; }
 button:active, a:active { opacity: 0.7; }
+[aria-busy] button { opacity: 0.55; cursor: progress; }
 :focus-visible { outline: 2px solid ${palette.accent}; outline-offset: 2px; }
 .secondary { margin-top: 4px; background: none; color: ${palette.accent}; font-weight: 700; text-align: center; text-decoration: none; }
 main .error { color: ${palette.danger}; }

@@ -148,6 +148,19 @@ describe("outbox", () => {
   });
 });
 
+describe("undo", () => {
+  it("restores every bookmark removed while it was on screen", async () => {
+    await renderApp({ path: "bookmarks" });
+    addBookmark({ ...bookmark, targetId: "first", name: "First" });
+    addBookmark({ ...bookmark, targetId: "second", name: "Second" });
+    await pressButton("Remove First");
+    await pressButton("Remove Second");
+    await screen.findByText("Removed 2 bookmarks.");
+    await pressButton("Undo");
+    expect(getBookmarkedIds()).toEqual(["first", "second"]);
+  });
+});
+
 describe("device storage", () => {
   it("shows the code and uploads the redemption when storage is full", async () => {
     const postRedemption = jest.fn(() => ({ status: 201 }));

@@ -6,6 +6,7 @@ import {
   countRemainingUses,
   formatCountdown,
   formatDealEnd,
+  formatNextUse,
   getRemainingCodeSeconds,
 } from "../../utils/deals.js";
 
@@ -36,6 +37,12 @@ describe("countRemainingUses", () => {
     expect(
       countRemainingUses({ id: "a", maxPerDevice: 1 }, redemptions),
     ).to.equal(0);
+  });
+});
+
+describe("formatNextUse", () => {
+  it("numbers the next of several uses", () => {
+    expect(formatNextUse({ maxPerDevice: 3 }, 2)).to.equal("use 2 of 3");
   });
 });
 
