@@ -73,6 +73,7 @@ export function useStreetWalk(firstSet) {
   return {
     status: walk.status,
     isPlain: walk.isPlain,
+    hasDirection: !walk.isPlain && image.heading !== null,
     image,
     images,
     pendingImage: walk.pendingImage,

@@ -15,7 +15,7 @@ const EDGE_MARGIN = 6;
 const MAX_ANCHOR_OVERSHOOT = 60;
 
 /** Assigns rows for all 360°. `lens` is `{ width, height, pictureWidth, offsetX, offsetY, focalLength }`. */
-export function layOutMarkers(places, lens, insets) {
+export function layOutMarkers(places, lens, insets, systemFontScale) {
   const { width, height, focalLength } = lens;
   const fullArea = createLabelArea({
     view: {
@@ -31,7 +31,7 @@ export function layOutMarkers(places, lens, insets) {
       width: width - 2 * EDGE_MARGIN,
       height: height - insets.top - insets.bottom,
     },
-    systemFontScale: 1,
+    systemFontScale,
   });
   const fittingRowCount = Math.floor(
     (height * LABEL_HEIGHT_FRACTION - insets.top) / fullArea.labelHeight,

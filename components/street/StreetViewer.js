@@ -9,9 +9,10 @@ import {
   useRef,
   useState,
 } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SECOND_MS } from "../../constants/time.js";
+import { useSettingsStore } from "../../stores/settingsStore.js";
 import { palette } from "../../theme/palette.js";
 
 // A WebView can stay blank without reporting an error.
@@ -38,11 +39,16 @@ const VIEWER_QUERY = {
 export default function StreetViewer({
   ref,
   image,
+  overlay,
   isPlain,
   onImageResult,
   ...pageProps
 }) {
   const { data, isError, isFetching } = useQuery(VIEWER_QUERY);
+  const units = useSettingsStore((state) => state.units);
+  const { fontScale } = useWindowDimensions();
+  // Only Android's WebView applies the system text size.
+  const pageFontScale = Platform.OS === "android" ? fontScale : 1;
   const [isReady, setIsReady] = useState(false);
   // On phones a ref stays bound to its first WebView, and has a method only once the page registers it.
   const pageRef = useRef(null);
@@ -90,6 +96,7 @@ export default function StreetViewer({
           ref={pageRef}
           dom={WEB_VIEW_PROPS}
           image={image}
+          overlay={{ ...overlay, units, fontScale: pageFontScale }}
           onReady={() => setIsReady(true)}
           onImageResult={onImageResult}
         />

@@ -1,6 +1,7 @@
 // Street View for one listing: the viewer, with its controls around it.
 
 import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,16 +10,14 @@ import { createStore } from "zustand";
 import { useListings } from "../../hooks/useGuide.js";
 import { useMotionLook } from "../../hooks/useMotionLook.js";
 import { useStreetWalk } from "../../hooks/useStreetWalk.js";
-import { useSettingsStore } from "../../stores/settingsStore.js";
 import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens.js";
-import { getBearingDegrees, getDistanceMeters } from "../../utils/geo.js";
+import { getBearingDegrees } from "../../utils/geo.js";
 import { INSET_SIZE } from "../../utils/streetInset.js";
 import {
   layOutArrows,
   listMarkedPlaces,
   listSteps,
 } from "../../utils/streetWalk.js";
-import { formatDistance } from "../../utils/units.js";
 import LookControls from "./LookControls.js";
 import StreetFooter from "./StreetFooter.js";
 import StreetHeader from "./StreetHeader.js";
@@ -28,38 +27,10 @@ import StreetViewer from "./StreetViewer.js";
 
 const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.md;
 
-function getNotice(walk, motion) {
-  if (walk.isOffline) {
-    const action = { label: "Try again", onPress: walk.retryLoading };
-    return { message: "You're offline", icon: "cloud-offline-outline", action };
-  }
-  if (motion.failureMessage) {
-    return {
-      message: motion.failureMessage,
-      action: { label: "OK", onPress: motion.stopMotion },
-    };
-  }
-  const hint = walk.images.length > 1 ? " Tap the map to move." : "";
-  if (walk.isPlain) {
-    return {
-      message: `This device shows still pictures only.${hint}`,
-      tone: "accent",
-    };
-  }
-  if (walk.image.heading === null) {
-    return {
-      message: `We don't know which way this picture faces.${hint}`,
-      tone: "accent",
-    };
-  }
-  return null;
-}
-
 export default function StreetWalk({ listing, firstSet, onOpenListing }) {
   const walk = useStreetWalk(firstSet);
   const { image, images, pendingImage, isPlain } = walk;
   const listings = useListings();
-  const units = useSettingsStore((state) => state.units);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const viewerRef = useRef(null);
@@ -68,9 +39,8 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
 
   const faceDirection = (direction) =>
     viewerRef.current?.faceDirection(direction);
-  const hasDirection = !isPlain && image.heading !== null;
   const motion = useMotionLook({
-    isAvailable: hasDirection && image.kind === "panorama",
+    isAvailable: walk.hasDirection && image.kind === "panorama",
     location: listing,
     onDirection: faceDirection,
   });
@@ -81,11 +51,6 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
   function handleOpenListing(id) {
     setSavedView({ imageId: image.id, ...viewStore.getState().cone });
     onOpenListing(id);
-  }
-
-  function handleTitlePress() {
-    motion.stopMotion();
-    faceDirection({ heading: getBearingDegrees(image, listing), pitch: 0 });
   }
 
   return (
@@ -110,7 +75,6 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
                 arrows,
               }),
               arrows,
-              units,
               insets: {
                 top: insets.top + HEADER_HEIGHT,
                 bottom: INSET_SIZE + spacing.md,
@@ -127,16 +91,15 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
         )}
         {walk.status === "shown" && (
           <>
+            {isFocused && (isPlain || image.kind === "flat") && (
+              <StatusBar style="light" />
+            )}
             <StreetHeader
-              title={`${listing.name} · ${formatDistance(getDistanceMeters(image, listing), units)}`}
-              titleHint={hasDirection ? "Turn to face it" : "Open its page"}
+              listing={listing}
+              walk={walk}
               motion={motion}
-              notice={getNotice(walk, motion)}
-              onTitlePress={
-                hasDirection
-                  ? handleTitlePress
-                  : () => onOpenListing(listing.id)
-              }
+              onFaceDirection={faceDirection}
+              onOpenListing={onOpenListing}
             />
             <StreetInset
               image={image}

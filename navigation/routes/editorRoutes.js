@@ -20,7 +20,7 @@ export const EDITOR_ROUTES = [
     name: "EditorStreetImage",
     path: "editor/street-images/:id?",
     component: createEditorScreen("EditorStreetImageScreen"),
-    options: { title: "Editor" },
+    options: { title: "Editor", fullScreenGestureEnabled: false },
   },
   {
     name: "EditorForm",

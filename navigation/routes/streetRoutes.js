@@ -9,6 +9,7 @@ export const STREET_ROUTES = [
     component: createLazyScreen(
       () => import("../../screens/street/StreetScreen.js"),
     ),
-    options: { title: "Street View" },
+    // From iOS 26, a drag to the right anywhere on a screen goes back by default.
+    options: { title: "Street View", fullScreenGestureEnabled: false },
   },
 ];

@@ -4,7 +4,6 @@ import { useIsFocused } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useSettingsStore } from "../../../stores/settingsStore.js";
 import { palette } from "../../../theme/palette.js";
 import { MIN_TOUCH_SIZE, radii, spacing } from "../../../theme/tokens.js";
 import FailureView from "../../common/FailureView.js";
@@ -18,7 +17,6 @@ const OVERLAY_INSETS = { top: spacing.sm, bottom: MIN_TOUCH_SIZE };
 export default function HeadingPreview({ image, places, onViewConeChange }) {
   const viewerRef = useRef(null);
   const isFocused = useIsFocused();
-  const units = useSettingsStore((state) => state.units);
   const [status, setStatus] = useState("loading");
   const [isPlain, setIsPlain] = useState(false);
 
@@ -34,7 +32,6 @@ export default function HeadingPreview({ image, places, onViewConeChange }) {
             imageId: image.id,
             places,
             arrows: [],
-            units,
             insets: OVERLAY_INSETS,
           }}
           onImageResult={(_id, result) =>

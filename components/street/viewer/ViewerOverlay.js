@@ -6,7 +6,6 @@ import { shallow } from "zustand/shallow";
 
 import useAnimationFrames from "../../../hooks/useAnimationFrames.js";
 import { useSettingsStore } from "../../../stores/settingsStore.js";
-import { palette } from "../../../theme/palette.js";
 import { EMPTY_FRAME } from "../../../utils/ar/labelFrame.js";
 import {
   computeMarkerFrame,
@@ -15,22 +14,24 @@ import {
 import LabelLayer from "../../ar/LabelLayer.js";
 import StepArrows, { RING_HEIGHT } from "./StepArrows.js";
 
-/** `overlay` is `{ places, arrows, units, insets }`; `insets` is the space that the app's controls cover. */
+/** `overlay` is `{ places, arrows, insets, units, fontScale }`; `insets` is the space that the app's controls cover. */
 export default function ViewerOverlay({
   overlay,
   getCamera,
   onStep,
   onOpenListing,
 }) {
-  const { places, arrows, units, insets } = overlay;
+  const { places, arrows, insets, units, fontScale } = overlay;
   const [frameStore] = useState(() =>
     createStore(() => ({ ...EMPTY_FRAME, heading: 0, roll: 0 })),
   );
   const [lens, setLens] = useState(null);
   const bottom = insets.bottom + (arrows.length > 0 ? RING_HEIGHT : 0);
   const layout = useMemo(
-    () => lens && layOutMarkers(places, lens, { top: insets.top, bottom }),
-    [places, lens, insets.top, bottom],
+    () =>
+      lens &&
+      layOutMarkers(places, lens, { top: insets.top, bottom }, fontScale),
+    [places, lens, insets.top, bottom, fontScale],
   );
 
   // A WebView has its own copy of the store that labels read.
@@ -56,7 +57,7 @@ export default function ViewerOverlay({
         <LabelLayer
           frameStore={frameStore}
           area={layout.area}
-          stemColor={palette.card}
+          isCameraMode
           onOpenListing={({ id }) => onOpenListing(id)}
         />
         <StepArrows

@@ -19,6 +19,11 @@ const TURN_TOLERANCE_DEGREES = 0.05;
 // The HTTP cache already holds the tiles; this one would keep them decoded.
 Cache.enabled = false;
 
+// Expo's Android WebView has DOM storage disabled, and the viewer fails to start without an object there.
+if (window.ReactNativeWebView && !window.localStorage) {
+  Object.defineProperty(window, "localStorage", { value: {} });
+}
+
 function getSphereCorrection({ heading, geometry }) {
   return {
     pan: -(heading ?? 0) * RADIANS_PER_DEGREE,
@@ -42,7 +47,8 @@ export function createPanoramaRenderer(container) {
   const viewer = new Viewer({
     container,
     adapter: EquirectangularTilesAdapter.withConfig({
-      resolution: 128,
+      // Each face of the sphere is a draw call. At 128, a frame takes over twice as long.
+      resolution: 64,
       baseBlur: false,
       showErrorTile: false,
     }),

@@ -5,7 +5,18 @@ import path from "node:path";
 
 import sharp from "sharp";
 
+import {
+  MAX_STREET_PHOTO_BYTES,
+  MAX_STREET_PHOTO_PIXELS,
+} from "../../../constants/limits.js";
 import { palette } from "../../../theme/palette.js";
+import { processImage } from "../imageProcessor.js";
+import { callInImageSubprocess } from "../imageSubprocess.js";
+
+export const PHOTO_LIMITS = {
+  maxBytes: MAX_STREET_PHOTO_BYTES,
+  maxPixels: MAX_STREET_PHOTO_PIXELS,
+};
 
 export const FILE_NAMES = {
   preview: "preview.jpg",
@@ -72,4 +83,21 @@ export async function writePhotoFiles(image, layout, directory) {
   await sharp(previewPath)
     .resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS, FIT_INSIDE)
     .toFile(path.join(directory, FILE_NAMES.thumbnail));
+}
+
+export function openAndWritePhotoFiles(buffer, layout, directory) {
+  return processImage(buffer, PHOTO_LIMITS, (image) =>
+    writePhotoFiles(image, layout, directory),
+  );
+}
+
+/** `writePhotoFiles` for the server, which must not keep the decoder's memory. */
+export function writePhotoFilesInSubprocess({ buffer }, layout, directory) {
+  return callInImageSubprocess(
+    import.meta.url,
+    openAndWritePhotoFiles.name,
+    buffer,
+    layout,
+    directory,
+  );
 }

@@ -2,23 +2,14 @@
 
 import { randomUUID, subtle } from "node:crypto";
 
-import {
-  MAX_STREET_PHOTO_BYTES,
-  MAX_STREET_PHOTO_PIXELS,
-} from "../../../constants/limits.js";
 import { hasCoordinates } from "../../../utils/geo.js";
 import { roundHeading } from "../../../utils/streetCamera.js";
 import { HttpError } from "../httpError.js";
 import { processImage } from "../imageProcessor.js";
-import { writePhotoFiles } from "./photoFiles.js";
+import { PHOTO_LIMITS, writePhotoFiles } from "./photoFiles.js";
 import { getFlatLayout, getPanoramaLayout } from "./photoGeometry.js";
 import { readPhotoMetadata } from "./photoMetadata.js";
 import { createStreetMedia } from "./streetMedia.js";
-
-const PHOTO_LIMITS = {
-  maxBytes: MAX_STREET_PHOTO_BYTES,
-  maxPixels: MAX_STREET_PHOTO_PIXELS,
-};
 
 function checkPosition(position) {
   if (position && (position.lat !== 0 || position.lng !== 0)) {
@@ -52,7 +43,12 @@ function buildRow(metadata, layout, fields) {
  * Returns `{ outcome, row }`. The outcome is "created", "duplicate" or, for an import of a photo that an
  * editor deleted, "deleted" with no row. Throws an HttpError when the photo is at fault.
  */
-export function ingestStreetPhoto({ models, settings }, source, fields) {
+export function ingestStreetPhoto(
+  { models, settings },
+  source,
+  fields,
+  encodeFiles = writePhotoFiles,
+) {
   const { streetImages } = models;
   const media = createStreetMedia({ models, settings });
   const positionOverride = hasCoordinates(fields)
@@ -66,7 +62,7 @@ export function ingestStreetPhoto({ models, settings }, source, fields) {
     const layout = metadata.panorama
       ? getPanoramaLayout(image, metadata.panorama)
       : getFlatLayout(image, metadata.focalLengthMillimeters);
-    const writeFiles = (directory) => writePhotoFiles(image, layout, directory);
+    const writeFiles = (directory) => encodeFiles(image, layout, directory);
 
     const existingRow = await streetImages.findByContentHash(contentHash);
     if (existingRow) {

@@ -7,6 +7,7 @@ import {
 import { ID_SCHEMA, UPDATE_SCHEMA } from "../editorRequestSchemas.js";
 import { HttpError } from "../httpError.js";
 import { parseInput } from "../parseInput.js";
+import { writePhotoFilesInSubprocess } from "./photoFiles.js";
 import { ingestStreetPhoto } from "./photoPipeline.js";
 import { toEditorImage } from "./streetImageViews.js";
 import { createStreetMedia } from "./streetMedia.js";
@@ -42,6 +43,7 @@ export function createStreetImageService({ models, settings }) {
           status: "draft",
           isUneditedImport: false,
         },
+        writePhotoFilesInSubprocess,
       );
       return { image: toImage(row), isCreated: outcome === "created" };
     },
