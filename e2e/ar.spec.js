@@ -1,8 +1,6 @@
 // The AR view with a fake camera and emulated sensors.
 
-import { CITY_CENTER } from "../constants/city.js";
 import { WEEKDAY_KEYS } from "../constants/content.js";
-import { getDestinationPoint } from "../utils/geo.js";
 import { expectAccessible } from "./support/accessibility.js";
 import { addPlace, expectAnchorAt, openArView } from "./support/arView.js";
 import { expect, test } from "./support/fixtures.js";
@@ -80,54 +78,60 @@ test("lists the places in view that have no label", async ({ page, guide }) => {
   ]);
 });
 
-test("filters by category, open now and range", async ({ page, guide }) => {
-  const match = { bearing: 0, meters: 100, hours: ALWAYS_OPEN };
-  await addPlace(guide, { ...match, name: "Match" });
-  await addPlace(guide, { ...match, category: "shop" });
-  await addPlace(guide, { ...match, hours: null });
-  await addPlace(guide, { ...match, meters: 600 });
-  await openArView(page);
-  await expect(page.getByTestId("ar-label")).toHaveCount(4);
-  await page.getByRole("button", { name: "Category" }).click();
-  await page.getByRole("radio", { name: "Dine" }).click();
-  await page.getByRole("checkbox", { name: "Open now" }).click();
-  await page.getByRole("button", { name: "Range" }).click();
-  await page.getByRole("radio", { name: "Within 0.3 mi" }).click();
-  await expect(page.getByTestId("ar-label")).toHaveText([
-    /Match0.06 mi · Open/,
-  ]);
-});
+async function chooseOption(page, filterName, optionName) {
+  await page.getByRole("button", { name: filterName }).click();
+  await page.getByRole("radio", { name: optionName }).click();
+}
 
-test("guides the visitor to the listing that it was opened from", async ({
+for (const { filterName, mismatch, applyFilter } of [
+  {
+    filterName: "category",
+    mismatch: { category: "shop" },
+    applyFilter: (page) => chooseOption(page, "Category", "Dine"),
+  },
+  {
+    filterName: "open now",
+    mismatch: { hours: null },
+    applyFilter: (page) =>
+      page.getByRole("checkbox", { name: "Open now" }).click(),
+  },
+  {
+    filterName: "range",
+    mismatch: { meters: 600 },
+    applyFilter: (page) => chooseOption(page, "Range", "Within 0.3 mi"),
+  },
+]) {
+  test(`filters by ${filterName}`, async ({ page, guide }) => {
+    const match = { bearing: 0, meters: 100, hours: ALWAYS_OPEN };
+    await addPlace(guide, { ...match, name: "Match" });
+    await addPlace(guide, { ...match, ...mismatch });
+    await openArView(page);
+    await expect(page.getByTestId("ar-label")).toHaveCount(2);
+    await applyFilter(page);
+    await expect(page.getByTestId("ar-label")).toHaveText([
+      /Match0.06 mi · Open/,
+    ]);
+  });
+}
+
+test("reopens the list at the place that the visitor looked at", async ({
   page,
-  context,
   guide,
 }) => {
-  function walkEast(meters) {
-    const { lat, lng } = getDestinationPoint(CITY_CENTER, 90, meters);
-    return context.setGeolocation({
-      latitude: lat,
-      longitude: lng,
-      accuracy: 20,
+  for (let number = 1; number <= 16; number += 1) {
+    await addPlace(guide, {
+      name: `Cafe ${number}`,
+      bearing: 0,
+      meters: 50 * number,
     });
   }
-  const { id } = await addPlace(guide, {
-    name: "Azul",
-    bearing: 90,
-    meters: 1600,
-  });
-  const setPose = await openArView(page, `/ar?listingId=${id}`);
-  const guidance = page.getByTestId("ar-guidance");
-  await expect(guidance).toContainText("Turn right for Azul1.0 mi away");
-  await setPose({ heading: 90 });
-  await expect(
-    page.getByRole("button", { name: "Your destination" }),
-  ).toBeVisible();
-  await walkEast(1300);
-  await expect(guidance).toContainText("Azul is ahead0.2 mi · facing E");
-  await walkEast(1585);
-  await expect(guidance).toContainText("Azul is right here");
-  await expect(page.getByTestId("ar-label")).toHaveCount(0);
+  await openArView(page);
+  await page.getByText("16 places ahead").waitFor();
+  await page.getByRole("button", { name: "List what is ahead" }).click();
+  const row = page.getByTestId("ar-list-row").filter({ hasText: "Cafe 9" });
+  await row.click();
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(row).toBeInViewport();
 });
 
 test("corrects the compass by a sideways drag, until it is reset", async ({

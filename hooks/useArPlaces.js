@@ -1,9 +1,9 @@
 // The places that match the AR filters around a position. The target ignores the filters.
 
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 
 import { useClockStore } from "../stores/clockStore.js";
-import { locatePlaces } from "../utils/ar/places.js";
+import { createPlaceLocator } from "../utils/ar/places.js";
 import { hasCoordinates } from "../utils/geo.js";
 import { DEFAULT_FILTERS, filterListings } from "../utils/listingQuery.js";
 import { useListing, useListings } from "./useGuide.js";
@@ -11,6 +11,7 @@ import { useListing, useListings } from "./useGuide.js";
 /** A null `position` has no places. */
 export function useArPlaces({ position, filters, targetId }) {
   const { category, isOpenNow, rangeMeters } = filters;
+  const [locatePlaces] = useState(createPlaceLocator);
   const allListings = useListings();
   const target = useListing(targetId);
   const weekMinute = useClockStore((state) =>
@@ -34,6 +35,6 @@ export function useArPlaces({ position, filters, targetId }) {
       position
         ? locatePlaces({ listings, position, rangeMeters, targetId })
         : [],
-    [listings, position, rangeMeters, targetId],
+    [locatePlaces, listings, position, rangeMeters, targetId],
   );
 }

@@ -10,14 +10,18 @@ import {
   setPrecisePosition,
   usePositionStore,
 } from "../stores/positionStore.js";
-import { isFixCurrent, smoothPosition } from "../utils/ar/position.js";
+import {
+  isFixCoarse,
+  isFixCurrent,
+  smoothPosition,
+} from "../utils/ar/position.js";
 import { useOrigin, usePositionRequest } from "./useOrigin.js";
 
 const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 // A browser answers a new watch with its current position, but keeps the timestamp while that is unchanged.
 const MAX_DELIVERED_FIX_AGE_MS =
   Platform.OS === "web" ? 4 * MINUTE_MS : MAX_FIX_AGE_MS;
-// A browser reports only changes, so a visitor who stands still needs a new watch for a new fix.
+// Only Android reports at a fixed interval. Elsewhere, a stationary device needs a new watch for a new fix.
 const WATCH_RESTART_DELAY_MS = MAX_FIX_AGE_MS / 2;
 
 /** Calls `onPosition` with each smoothed position, and with null while there is no current fix. */
@@ -63,13 +67,18 @@ function watchCurrentPosition(onPosition) {
   };
 }
 
-/** While `isLocating`, there is no current fix and `position` is the city center. */
+/** `fixProblem` is null, "missing" or "coarse". With a problem, `position` is the city center. */
 export function useArPosition(isActive) {
   usePositionRequest();
   const origin = useOrigin();
   const [devicePosition, setDevicePosition] = useState(null);
+  // Coarse fixes arrive minutes apart, so the latest one counts at any age.
+  const isCoarse = usePositionStore(
+    ({ fix }) => fix !== null && isFixCoarse(fix),
+  );
   const isVirtual =
-    origin.mode === "virtual" && (origin.isChosen || origin.notice !== null);
+    origin.mode === "virtual" &&
+    (origin.isChosen || ["denied", "far"].includes(origin.notice));
 
   useEffect(
     () =>
@@ -79,10 +88,14 @@ export function useArPosition(isActive) {
     [isActive, isVirtual],
   );
 
-  return isVirtual
-    ? { position: origin, isLocating: false }
-    : {
-        position: devicePosition ?? CITY_CENTER,
-        isLocating: devicePosition === null,
-      };
+  if (isVirtual) {
+    return { position: origin, fixProblem: null };
+  }
+  if (isCoarse || !devicePosition) {
+    return {
+      position: CITY_CENTER,
+      fixProblem: isCoarse ? "coarse" : "missing",
+    };
+  }
+  return { position: devicePosition, fixProblem: null };
 }

@@ -10,6 +10,7 @@ import useDevicePose from "./useDevicePose.js";
 
 const LEVEL_POSE = { heading: 0, pitch: 0, roll: 0 };
 const CAMERA_PROBLEMS = {
+  refused: "cameraRefused",
   denied: "cameraDenied",
   unavailable: "cameraUnavailable",
   failed: "cameraFailed",

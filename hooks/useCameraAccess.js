@@ -5,10 +5,11 @@ import { useCallback, useEffect, useState } from "react";
 import { SECOND_MS } from "../constants/time.js";
 import {
   getCameraStatus,
+  getCameraStatusAfterRefusal,
   requestCameraPermission,
 } from "../services/cameraAccess.js";
 
-/** `status` is "checking", "failed" or a status of `getCameraStatus`. */
+/** `status` is "checking", "failed" or a status from cameraAccess.js. */
 export function useCameraAccess(isActive) {
   const [status, setStatus] = useState("checking");
   const reportFailure = useCallback(() => setStatus("failed"), []);
@@ -26,17 +27,15 @@ export function useCameraAccess(isActive) {
 
   // Polled, because a browser's site settings can change while the page stays in the foreground.
   useEffect(() => {
-    if (!isActive || status !== "denied") {
+    if (!isActive || !["refused", "denied"].includes(status)) {
       return undefined;
     }
-    async function pollStatus() {
-      if ((await getCameraStatus()) === "granted") {
-        setStatus("granted");
-      }
-    }
-    const intervalId = setInterval(pollStatus, SECOND_MS);
+    const intervalId = setInterval(
+      () => getCameraStatusAfterRefusal().then(setStatus, reportFailure),
+      SECOND_MS,
+    );
     return () => clearInterval(intervalId);
-  }, [isActive, status]);
+  }, [isActive, status, reportFailure]);
 
   return { status, checkAccess, requestAccess, reportFailure };
 }

@@ -13,6 +13,8 @@ import { getDeclinationDegrees } from "../utils/declination.js";
 import useAnimationFrames from "./useAnimationFrames.js";
 
 const FIRST_SAMPLE_TIMEOUT_MS = 3000;
+// The reported accuracy flickers near its threshold, so "poor" clears only after this long without it.
+const COMPASS_RECOVERY_MS = 4000;
 
 /**
  * Runs the sensors while `isEnabled` and calls `onPose({ heading, pitch, roll }, elapsedMs)`.
@@ -42,6 +44,7 @@ export default function useDevicePose({
     let isStopped = false;
     let stopWatching;
     let timeoutId;
+    let recoveryTimeoutId = null;
 
     function handleOrientation(sample) {
       if (isStopped) {
@@ -51,6 +54,19 @@ export default function useDevicePose({
         setStatus("active");
       }
       readingRef.current = { sample, filterOrientation };
+    }
+
+    function handleCompassAccuracy({ isPoor }) {
+      if (isPoor) {
+        clearTimeout(recoveryTimeoutId);
+        recoveryTimeoutId = null;
+        setIsCompassPoor(true);
+      } else {
+        recoveryTimeoutId ??= setTimeout(
+          () => setIsCompassPoor(false),
+          COMPASS_RECOVERY_MS,
+        );
+      }
     }
 
     function handleUnavailable() {
@@ -70,7 +86,7 @@ export default function useDevicePose({
       timeoutId = setTimeout(handleUnavailable, FIRST_SAMPLE_TIMEOUT_MS);
       stopWatching = watchOrientation({
         onOrientation: handleOrientation,
-        onCompassAccuracy: ({ isPoor }) => setIsCompassPoor(isPoor),
+        onCompassAccuracy: handleCompassAccuracy,
         onUnavailable: handleUnavailable,
       });
     });
@@ -79,6 +95,7 @@ export default function useDevicePose({
       isStopped = true;
       readingRef.current = null;
       clearTimeout(timeoutId);
+      clearTimeout(recoveryTimeoutId);
       stopWatching?.();
     };
   }, [isEnabled, requestCount]);

@@ -1,4 +1,5 @@
-// Without the camera, starts the view facing the target or the nearest place. With it, starts uncorrected.
+// Without the camera, each new origin starts facing the target or the nearest place.
+// Turning the camera off keeps the heading, and turning it on clears the offset.
 
 import { useEffect, useRef } from "react";
 
@@ -18,12 +19,16 @@ export function useInitialHeading({
   useEffect(() => {
     if (isCameraMode) {
       frameStore.setHeadingOffset(0);
-      initializedOriginKeyRef.current = null;
+    } else {
+      frameStore.setHeadingOffset(frameStore.getState().heading);
     }
   }, [frameStore, isCameraMode]);
 
   useEffect(() => {
-    if (isCameraMode || initializedOriginKeyRef.current === originKey) {
+    if (isCameraMode) {
+      initializedOriginKeyRef.current = originKey;
+    }
+    if (initializedOriginKeyRef.current === originKey) {
       return;
     }
     const candidates = sortByDistance(places).filter((place) => !place.isHere);

@@ -19,6 +19,7 @@ function hasChanged(previous, frame) {
       MIN_CHANGE_DEGREES ||
     Math.abs(previous.halfViewDegrees - frame.halfViewDegrees) >
       MIN_CHANGE_DEGREES ||
+    previous.hasHeadingOffset !== frame.hasHeadingOffset ||
     previous.isSteep !== frame.isSteep ||
     !shallow(getLabelIds(previous), getLabelIds(frame))
   );

@@ -1,4 +1,4 @@
-// Camera permission. A status is "granted", "prompt", "denied" or "unavailable".
+// Camera permission. A status is "granted", "prompt", "refused", "denied" or "unavailable".
 
 import { Camera, CameraView } from "expo-camera";
 import { Platform } from "react-native";
@@ -16,7 +16,13 @@ export async function getCameraStatus() {
   return status === "undetermined" || canPromptAgain ? "prompt" : status;
 }
 
+/** Like `getCameraStatus`, with "refused" in place of "prompt", so that only a tap prompts again. */
+export async function getCameraStatusAfterRefusal() {
+  const status = await getCameraStatus();
+  return status === "prompt" ? "refused" : status;
+}
+
 export async function requestCameraPermission() {
   const { granted } = await Camera.requestCameraPermissionsAsync();
-  return granted ? "granted" : "denied";
+  return granted ? "granted" : getCameraStatusAfterRefusal();
 }

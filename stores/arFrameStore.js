@@ -49,15 +49,16 @@ export function createArFrameStore() {
       const weight = 1 - Math.exp(-elapsedMs / OFFSET_TIME_CONSTANT_MS);
       offsetDegrees += (targetOffsetDegrees - offsetDegrees) * weight;
       const heading = normalizeDegrees(pose.heading + offsetDegrees);
-      store.setState((previousFrame) =>
-        computeFrame({
+      store.setState((previousFrame) => ({
+        hasHeadingOffset: targetOffsetDegrees !== 0,
+        ...computeFrame({
           pose: { ...pose, heading },
           labels,
           area,
           previousFrame,
           elapsedMs,
         }),
-      );
+      }));
     },
   };
 }

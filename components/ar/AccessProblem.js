@@ -1,6 +1,5 @@
 // Explains why AR needs the camera and compass, how to allow them, and how to go on without them.
 
-import { openSettings } from "expo-linking";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { spacing } from "../../theme/tokens.js";
@@ -8,24 +7,35 @@ import ActionButton from "../common/ActionButton.js";
 import Banner from "../common/Banner.js";
 import ScrollBody from "../common/ScrollBody.js";
 import StatusView from "../common/StatusView.js";
+import { SETTINGS_ACTION } from "./settingsAction.js";
 
-const COMPASS_REASON =
-  "Paseo uses the compass to tell which way you're facing, so that each label sits on its place.";
 const ALTERNATIVE =
   "You can still turn a drawn horizon and see what lies in each direction.";
 const STARTING = {
   isLoading: true,
   message: "Starting the camera and compass…",
 };
+const CAMERA_REQUEST = {
+  icon: "camera-outline",
+  title: "AR needs your camera",
+  message:
+    "Paseo shows the street through your camera and labels the places in it. Nothing is recorded or sent anywhere.",
+  browserHelp:
+    "Open the site settings beside your browser's address bar and allow Camera.",
+};
+const COMPASS_REQUEST = {
+  icon: "compass-outline",
+  title: "AR needs your compass",
+  message:
+    "Paseo uses the compass to tell which way you're facing, so that each label sits on its place.",
+};
 const PROBLEMS = {
-  cameraDenied: {
-    icon: "camera-outline",
-    title: "AR needs your camera",
-    message:
-      "Paseo shows the street through your camera and labels the places in it. Nothing is recorded or sent anywhere.",
-    browserHelp:
-      "Open the site settings beside your browser's address bar and allow Camera.",
+  cameraRefused: {
+    ...CAMERA_REQUEST,
+    hasSettingsLink: true,
+    retryLabel: "Allow the camera",
   },
+  cameraDenied: { ...CAMERA_REQUEST, hasSettingsLink: true },
   cameraFailed: {
     icon: "camera-outline",
     title: "The camera didn't start",
@@ -37,18 +47,12 @@ const PROBLEMS = {
     title: "No camera on this device",
     message: ALTERNATIVE,
   },
-  compassPrompt: {
-    icon: "compass-outline",
-    title: "AR needs your compass",
-    message: COMPASS_REASON,
-    retryLabel: "Use the compass",
-  },
+  compassPrompt: { ...COMPASS_REQUEST, retryLabel: "Use the compass" },
   compassDenied: {
-    icon: "compass-outline",
-    title: "AR needs your compass",
-    message: COMPASS_REASON,
+    ...COMPASS_REQUEST,
     browserHelp:
       "Open the site settings beside your browser's address bar and allow Motion sensors. On an iPhone, quit and reopen the browser to be asked again.",
+    retryLabel: "Try again",
   },
   compassUnavailable: {
     icon: "compass-outline",
@@ -59,31 +63,27 @@ const PROBLEMS = {
 
 /** Without a `problem`, the camera and compass are still starting. */
 export default function AccessProblem({ problem, onRetry, onSkipCamera }) {
-  const { browserHelp, retryLabel, ...status } = PROBLEMS[problem] ?? STARTING;
-  const isDenied = Boolean(browserHelp);
-  const isOnlyOption = Boolean(problem) && !isDenied && !retryLabel;
+  const { browserHelp, hasSettingsLink, retryLabel, ...status } =
+    PROBLEMS[problem] ?? STARTING;
+  const actions = [
+    retryLabel && { label: retryLabel, onPress: onRetry },
+    hasSettingsLink && SETTINGS_ACTION,
+    { label: "Look around without the camera", onPress: onSkipCamera },
+  ].filter(Boolean);
   return (
     <ScrollBody contentContainerStyle={styles.body}>
       <StatusView {...status}>
         <View style={styles.actions}>
-          {isDenied && Platform.OS === "web" && (
-            <>
-              <Banner tone="accent" message={browserHelp} />
-              <ActionButton label="Try again" onPress={onRetry} />
-            </>
+          {browserHelp && Platform.OS === "web" && (
+            <Banner tone="accent" message={browserHelp} />
           )}
-          {isDenied && Platform.OS !== "web" && (
+          {actions.map((action, index) => (
             <ActionButton
-              label="Open Settings"
-              onPress={() => openSettings()}
+              key={action.label}
+              variant={problem && index === 0 ? "primary" : "secondary"}
+              {...action}
             />
-          )}
-          {retryLabel && <ActionButton label={retryLabel} onPress={onRetry} />}
-          <ActionButton
-            label="Look around without the camera"
-            variant={isOnlyOption ? "primary" : "secondary"}
-            onPress={onSkipCamera}
-          />
+          ))}
         </View>
       </StatusView>
     </ScrollBody>

@@ -2,6 +2,7 @@
 
 import { StyleSheet } from "react-native";
 
+import { CITY_NAME } from "../../constants/city.js";
 import { useListing } from "../../hooks/useGuide.js";
 import { useOrigin } from "../../hooks/useOrigin.js";
 import { returnToDeviceOrigin } from "../../stores/originStore.js";
@@ -9,36 +10,44 @@ import { palette } from "../../theme/palette.js";
 import { isFixPoor } from "../../utils/ar/position.js";
 import { hasCoordinates } from "../../utils/geo.js";
 import Banner from "../common/Banner.js";
-import OriginBanner from "../origin/OriginBanner.js";
+import { SETTINGS_ACTION } from "./settingsAction.js";
 
 const RETURN_ACTION = {
   label: "Return to my location",
-  color: palette.text,
+
   onPress: returnToDeviceOrigin,
 };
 
-function OriginNotice({ isPreviewing }) {
-  const origin = useOrigin();
+function OriginNotice({ isCameraMode, isPreviewing }) {
+  const { mode, label, notice } = useOrigin();
   if (isPreviewing) {
     return (
       <Banner
         icon="location"
-        message="Until we find you, this is the view from the city center."
+        message="Until we know exactly where you are, this is the view from the city center."
       />
     );
   }
-  const canReturn = origin.isChosen || origin.notice === "far";
-  if (origin.mode === "virtual" && canReturn) {
-    return (
-      <Banner
-        icon="location"
-        message={`Virtual · ${origin.label}`}
-        action={RETURN_ACTION}
-        style={styles.virtual}
-      />
-    );
+  if (mode !== "virtual") {
+    return null;
   }
-  return <OriginBanner />;
+  const action = notice === "denied" ? SETTINGS_ACTION : RETURN_ACTION;
+  const reasons = {
+    denied: isCameraMode
+      ? "Location is off, so labels don't match your street."
+      : "Location is off.",
+    far: `You're far from ${CITY_NAME}.`,
+  };
+  return (
+    <Banner
+      icon="location"
+      message={
+        notice ? `Virtual · ${label}. ${reasons[notice]}` : `Virtual · ${label}`
+      }
+      action={action && { ...action, color: palette.text }}
+      style={styles.virtual}
+    />
+  );
 }
 
 /** At most one accuracy notice shows, so that room remains for labels. */
@@ -63,6 +72,7 @@ function AccuracyNotice({ position, isCompassPoor }) {
 export default function ArNotices({
   position,
   targetId,
+  isCameraMode,
   isPreviewing,
   isCompassPoor,
 }) {
@@ -73,7 +83,7 @@ export default function ArNotices({
     <>
       {isTargetMissing && <Banner message="That place isn't on the map." />}
       <AccuracyNotice position={position} isCompassPoor={isCompassPoor} />
-      <OriginNotice isPreviewing={isPreviewing} />
+      <OriginNotice isCameraMode={isCameraMode} isPreviewing={isPreviewing} />
     </>
   );
 }

@@ -23,6 +23,7 @@ const DRAWN_HORIZON_HEIGHT_FRACTION = 0.62;
 export default function ArScene({
   frameStore,
   targetId,
+  initialCategory,
   isActive,
   isCameraMode,
   isCompassPoor,
@@ -31,16 +32,19 @@ export default function ArScene({
   onOpenListing,
   onMoveTo,
 }) {
-  const [filters, setFilters] = useState(DEFAULT_AR_FILTERS);
+  const [filters, setFilters] = useState({
+    ...DEFAULT_AR_FILTERS,
+    category: initialCategory,
+  });
   const [isAligning, setIsAligning] = useState(false);
   const [size, setSize] = useState(null);
   const [bounds, setBounds] = useState(null);
   const { fontScale } = useWindowDimensions();
-  const { position, isLocating } = useArPosition(isActive);
+  const { position, fixProblem } = useArPosition(isActive);
   // Labels from the city center would be mistaken for the street that the camera shows.
-  const isWaitingForFix = isLocating && isCameraMode;
+  const blockingFixProblem = isCameraMode ? fixProblem : null;
   const places = useArPlaces({
-    position: isWaitingForFix ? null : position,
+    position: blockingFixProblem ? null : position,
     filters,
     targetId,
   });
@@ -61,7 +65,12 @@ export default function ArScene({
       frameStore.updateLayout({ places, position, area });
     }
   }, [frameStore, places, position, area]);
-  useInitialHeading({ frameStore, places, isCameraMode, isLocating });
+  useInitialHeading({
+    frameStore,
+    places,
+    isCameraMode,
+    isLocating: fixProblem === "missing",
+  });
 
   const handleTurn = useCallback(
     (degrees) => {
@@ -88,32 +97,21 @@ export default function ArScene({
       style={styles.scene}
       onLayout={createLayoutHandler(setSize)}
     >
-      <View testID="ar-view" style={styles.view} {...dragHandlers}>
-        {isCameraMode && isActive && <CameraFeed onFailure={onCameraFailure} />}
-        {!isCameraMode && area && (
-          <DrawnHorizon frameStore={frameStore} view={area.view} />
-        )}
-        {area && (
-          <LabelLayer
-            frameStore={frameStore}
-            area={area}
-            isCameraMode={isCameraMode}
-            onOpenListing={onOpenListing}
-          />
-        )}
-      </View>
+      {/* The controls come first in focus order; their zIndex draws them on top. */}
       <ArControls
         frameStore={frameStore}
         places={places}
+        position={position}
         filters={filters}
         isCameraMode={isCameraMode}
         isAligning={isAligning && isCameraMode}
-        isWaitingForFix={isWaitingForFix}
+        fixProblem={blockingFixProblem}
         notices={
           <ArNotices
             position={position}
             targetId={targetId}
-            isPreviewing={isLocating && !isCameraMode}
+            isCameraMode={isCameraMode}
+            isPreviewing={fixProblem !== null}
             isCompassPoor={isCompassPoor}
           />
         }
@@ -124,6 +122,19 @@ export default function ArScene({
         onOpenListing={onOpenListing}
         onMoveTo={onMoveTo}
       />
+      <View style={styles.view} {...dragHandlers}>
+        {isCameraMode && isActive && <CameraFeed onFailure={onCameraFailure} />}
+        {!isCameraMode && area && (
+          <DrawnHorizon frameStore={frameStore} view={area.view} />
+        )}
+        {area && (
+          <LabelLayer
+            frameStore={frameStore}
+            area={area}
+            onOpenListing={onOpenListing}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-// The AR view's close button, filters and mode buttons, in two rows.
+// The AR view's close button, filters and mode buttons, in two rows on a narrow screen.
 
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { AR_MAX_RANGE_METERS, AR_RANGES_METERS } from "../../constants/ar.js";
 import { CATEGORIES, CATEGORY_KEYS } from "../../constants/categories.js";
 import { useSettingsStore } from "../../stores/settingsStore.js";
+import { palette } from "../../theme/palette.js";
 import { formatDistance } from "../../utils/units.js";
 import BackButton from "../common/BackButton.js";
 import IconButton from "../common/IconButton.js";
@@ -20,8 +21,10 @@ const CATEGORY_OPTIONS = [
 export default function ArToolbar({
   filters,
   isCameraMode,
+  isAligned,
   onFiltersChange,
   onAlign,
+  onMoveTo,
   onToggleCamera,
 }) {
   const [openSheet, setOpenSheet] = useState(null);
@@ -64,12 +67,22 @@ export default function ArToolbar({
           isSelected={filters.isOpenNow}
           onPress={() => onFiltersChange({ isOpenNow: !filters.isOpenNow })}
         />
-        {isCameraMode && (
+        {isCameraMode ? (
           <IconButton
-            label="Line up the labels"
+            label={
+              isAligned ? "Line up the labels, adjusted" : "Line up the labels"
+            }
             icon="swap-horizontal"
             isFloating
+            style={isAligned && styles.aligned}
             onPress={onAlign}
+          />
+        ) : (
+          <Pill
+            label="Move"
+            aria-label="Move to…"
+            isFloating
+            onPress={onMoveTo}
           />
         )}
       </View>
@@ -97,8 +110,17 @@ export default function ArToolbar({
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flex: 1, gap: 6, pointerEvents: "box-none" },
+  aligned: { backgroundColor: palette.highlight },
+  toolbar: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "flex-start",
+    gap: 6,
+    pointerEvents: "box-none",
+  },
   row: {
+    maxWidth: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
     gap: 6,

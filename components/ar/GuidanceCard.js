@@ -1,6 +1,7 @@
-// The card at the foot of the AR view: an icon, two lines of text and one button.
+// The card at the bottom of the AR view: an icon, two lines of text and one button.
 
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 
 import { palette } from "../../theme/palette.js";
 import { floatingStyle, radii, spacing } from "../../theme/tokens.js";
@@ -10,8 +11,22 @@ import Pill from "../common/Pill.js";
 import Touchable from "../common/Touchable.js";
 import Typography from "../common/Typography.js";
 
-/** `action` holds Pill props. `onPress` makes the icon and text a button too. */
-export default function GuidanceCard({ icon, title, detail, action, onPress }) {
+/** `action` holds Pill props. `onPress` makes the icon and text a button too. `isAnnounced` speaks each new title. */
+export default function GuidanceCard({
+  icon,
+  title,
+  detail,
+  action,
+  isAnnounced = false,
+  onPress,
+}) {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (isAnnounced && Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [isAnnounced, title]);
+
   const Summary = onPress ? Touchable : View;
   return (
     <Card style={styles.card}>
@@ -20,6 +35,7 @@ export default function GuidanceCard({ icon, title, detail, action, onPress }) {
         <View style={styles.text}>
           <Typography
             variant="subheading"
+            aria-live={isAnnounced ? "polite" : "off"}
             numberOfLines={2}
             maxFontSizeMultiplier={LABEL_METRICS.maxFontScale}
             style={styles.title}

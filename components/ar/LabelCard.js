@@ -1,4 +1,4 @@
-// The face of a floating label: a place's icon, name, distance and whether it is open.
+// The content of a floating label: a place's icon, name, distance and whether it is open.
 
 import { StyleSheet, View } from "react-native";
 
@@ -15,6 +15,7 @@ const {
   iconSize,
   nameFontSize,
   nameLineHeight,
+  maxNameLineCount,
   detailLineHeight,
   maxFontScale,
 } = LABEL_METRICS;
@@ -59,7 +60,7 @@ export default function LabelCard({
         <Typography
           variant="smallStrong"
           color={colors.name}
-          numberOfLines={2}
+          numberOfLines={maxNameLineCount}
           maxFontSizeMultiplier={maxFontScale}
           style={styles.name}
         >
@@ -91,6 +92,7 @@ export default function LabelCard({
 const styles = StyleSheet.create({
   label: {
     ...floatingStyle,
+    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: padding + 2,

@@ -5,7 +5,6 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
 
 import { useFrameTransform } from "../../hooks/useFrameTransform.js";
-import { palette, tones } from "../../theme/palette.js";
 import LabelStem from "./LabelStem.js";
 import PlaceLabel from "./PlaceLabel.js";
 
@@ -15,7 +14,7 @@ const selectRotation = (frame) => ({ rotate: -frame.roll });
 export default function LabelLayer({
   frameStore,
   area,
-  isCameraMode,
+
   onOpenListing,
 }) {
   const labels = useStore(frameStore, useShallow(selectLabels));
@@ -35,22 +34,16 @@ export default function LabelLayer({
       testID="ar-layer"
       style={[styles.layer, boundsStyle, rotationStyle]}
     >
-      {labels.map(({ id, place }) => (
-        <LabelStem
-          key={id}
-          frameStore={frameStore}
-          labelId={id}
-          color={
-            isCameraMode ? palette.card : tones[place.listing.category].color
-          }
-        />
+      {/* Reversed, so that the nearest stems are drawn on top. */}
+      {[...labels].reverse().map((label) => (
+        <LabelStem key={label.id} frameStore={frameStore} label={label} />
       ))}
       {labels.map((label) => (
         <PlaceLabel
           key={label.id}
           frameStore={frameStore}
           label={label}
-          height={area.labelHeight}
+
           onPress={onOpenListing}
         />
       ))}

@@ -3,58 +3,50 @@
 import { memo } from "react";
 import { Animated, StyleSheet } from "react-native";
 
-import { useFrameTransform } from "../../hooks/useFrameTransform.js";
+import { usePlacementTransform } from "../../hooks/usePlacementTransform.js";
 import { palette } from "../../theme/palette.js";
-import { radii } from "../../theme/tokens.js";
-import { findPlacement } from "../../utils/ar/labelFrame.js";
-import { RADIANS_PER_DEGREE } from "../../utils/geo.js";
-import { clamp } from "../../utils/numbers.js";
-import { getCenteredStyle } from "./centeredStyle.js";
+import { getStemLine } from "../../utils/ar/labelStem.js";
+import { getCenteredStyle, getDotStyle, getStemColor } from "./labelStyles.js";
 
 const UNSCALED_LINE_LENGTH = 100;
-const LINE_WIDTH = 2;
-const ANCHOR_SIZE = 11;
+const MAX_NEAR_DISTANCE_METERS = 150;
+const NEAR_SIZES = { lineWidth: 5, anchorSize: 15 };
+const FAR_SIZES = { lineWidth: 3, anchorSize: 10 };
 
-function getLineTransform(frame, labelId) {
-  const placement = findPlacement(frame, labelId);
-  if (!placement) {
-    return null;
-  }
-  // The line is vertical, unless its label has slid past the anchor.
-  const { anchorX, x, scale, label } = placement;
-  const maxOffset = (label.width / 2 - radii.button) * scale;
-  const startX = clamp(anchorX, x - maxOffset, x + maxOffset);
-  const deltaX = anchorX - startX;
-  const deltaY = frame.horizonY - placement.y;
+function getLineTransform(placement, horizonY) {
+  const line = getStemLine(placement, horizonY);
   return {
-    translateX: startX + deltaX / 2,
-    translateY: placement.y + deltaY / 2,
-    rotate: Math.atan2(-deltaX, deltaY) / RADIANS_PER_DEGREE,
-    scaleY: Math.hypot(deltaX, deltaY) / UNSCALED_LINE_LENGTH,
+    translateX: line.centerX,
+    translateY: line.centerY,
+    rotate: line.rotationDegrees,
+    scaleY: line.length / UNSCALED_LINE_LENGTH,
   };
 }
 
-function getAnchorTransform(frame, labelId) {
-  const placement = findPlacement(frame, labelId);
-  return placement
-    ? { translateX: placement.anchorX, translateY: frame.horizonY }
-    : null;
+function getAnchorTransform(placement, horizonY) {
+  return { translateX: placement.anchorX, translateY: horizonY };
 }
 
-function LabelStem({ frameStore, labelId, color }) {
-  const lineStyle = useFrameTransform(frameStore, (frame) =>
-    getLineTransform(frame, labelId),
+function LabelStem({ frameStore, label: { id, place } }) {
+  const lineTransform = usePlacementTransform(frameStore, id, getLineTransform);
+  const anchorTransform = usePlacementTransform(
+    frameStore,
+    id,
+    getAnchorTransform,
   );
-  const anchorStyle = useFrameTransform(frameStore, (frame) =>
-    getAnchorTransform(frame, labelId),
-  );
-  const colorStyle = { backgroundColor: color };
+  const isNear =
+    place.isTarget || place.distanceMeters <= MAX_NEAR_DISTANCE_METERS;
+  const { lineWidth, anchorSize } = isNear ? NEAR_SIZES : FAR_SIZES;
+  const lineStyle = {
+    ...getCenteredStyle(lineWidth, UNSCALED_LINE_LENGTH),
+    backgroundColor: getStemColor(place),
+  };
   return (
     <>
-      <Animated.View style={[styles.line, colorStyle, lineStyle]} />
+      <Animated.View style={[styles.line, lineStyle, lineTransform]} />
       <Animated.View
-        testID={`ar-anchor-${labelId}`}
-        style={[styles.anchor, colorStyle, anchorStyle]}
+        testID={`ar-anchor-${id}`}
+        style={[getDotStyle(place, anchorSize), anchorTransform]}
       />
     </>
   );
@@ -62,16 +54,6 @@ function LabelStem({ frameStore, labelId, color }) {
 
 export default memo(LabelStem);
 
-// The dark edges keep a white stem visible against white walls.
 const styles = StyleSheet.create({
-  line: {
-    ...getCenteredStyle(LINE_WIDTH, UNSCALED_LINE_LENGTH),
-    boxShadow: `0 0 1px ${palette.scrim}`,
-  },
-  anchor: {
-    ...getCenteredStyle(ANCHOR_SIZE, ANCHOR_SIZE),
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: palette.scrim,
-  },
+  line: { borderLeftWidth: 1, borderRightWidth: 1, borderColor: palette.card },
 });

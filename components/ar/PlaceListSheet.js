@@ -1,5 +1,7 @@
 // The places in one direction as a list, nearest first.
 
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useSettingsStore } from "../../stores/settingsStore.js";
@@ -46,14 +48,18 @@ export default function PlaceListSheet({
   onOpenListing,
   onClose,
 }) {
-  function handlePress(listing) {
-    onClose();
+  // The sheet would cover the listing's screen, so it hides, and reopens at the row that was tapped.
+  const isFocused = useIsFocused();
+  const [openedIndex, setOpenedIndex] = useState(0);
+
+  function handlePress(listing, index) {
+    setOpenedIndex(index);
     onOpenListing(listing);
   }
 
   return (
     <Sheet
-      isVisible
+      isVisible={isFocused}
       title={title}
       hasList={places.length > 0}
       onClose={onClose}
@@ -61,9 +67,13 @@ export default function PlaceListSheet({
       {places.length > 0 ? (
         <CardList
           data={places}
+          initialScrollIndex={openedIndex}
           keyExtractor={(place) => place.listing.id}
-          renderItem={({ item }) => (
-            <PlaceRow place={item} onPress={handlePress} />
+          renderItem={({ item, index }) => (
+            <PlaceRow
+              place={item}
+              onPress={(listing) => handlePress(listing, index)}
+            />
           )}
         />
       ) : (

@@ -13,6 +13,9 @@ import { formatCount } from "../../utils/text.js";
 // The drawing has a radius of 50 units. The north marker is outside the range.
 const VIEW_BOX = "-50 -50 100 100";
 const RANGE_RADIUS = 36;
+const MAX_LARGE_DOT_COUNT = 80;
+const LARGE_DOT_SIZE = 4;
+const SMALL_DOT_SIZE = 2;
 const NORTH_MARKER_PATH = "M-3 -39v-7l6 7v-7";
 
 const selectRotation = (frame) => ({ rotate: -frame.heading });
@@ -83,7 +86,11 @@ export default function Radar({
               key={category}
               path={path}
               color={tones[category].color}
-              width={places.length > 80 ? 2 : 4}
+              width={
+                places.length > MAX_LARGE_DOT_COUNT
+                  ? SMALL_DOT_SIZE
+                  : LARGE_DOT_SIZE
+              }
             />
           ))}
           <Stroke path={NORTH_MARKER_PATH} color={palette.text} width={1.8} />

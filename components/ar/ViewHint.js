@@ -12,6 +12,7 @@ import Card from "../common/Card.js";
 import Icon from "../common/Icon.js";
 import TextButton from "../common/TextButton.js";
 import Typography from "../common/Typography.js";
+import { SETTINGS_ACTION } from "./settingsAction.js";
 
 /** Shows a spinner when there is no `icon`. */
 function Hint({ icon, title, message, action }) {
@@ -41,7 +42,7 @@ export default function ViewHint({
   frame,
   partition,
   filters,
-  isWaitingForFix,
+  fixProblem,
   onFiltersChange,
   onMoveTo,
 }) {
@@ -51,11 +52,21 @@ export default function ViewHint({
   const range = formatDistance(filters.rangeMeters, units);
   const moveAction = { label: "Move to…", onPress: onMoveTo };
 
-  if (isWaitingForFix) {
+  if (fixProblem === "coarse") {
+    return (
+      <Hint
+        icon="locate"
+        title="AR needs your precise location"
+        message="Turn on Precise Location in your device's settings."
+        action={SETTINGS_ACTION ?? moveAction}
+      />
+    );
+  }
+  if (fixProblem === "missing") {
     return (
       <Hint
         title="Finding your location"
-        message="Labels appear once we know where you are. Open sky helps."
+        message="Check that location is turned on. Open sky helps."
         action={moveAction}
       />
     );

@@ -1,6 +1,5 @@
 // What is in view and off screen, the way to the target, and the lists behind each count.
 
-import { useState } from "react";
 import { Animated } from "react-native";
 
 import { useFrameTransform } from "../../hooks/useFrameTransform.js";
@@ -10,14 +9,12 @@ import {
   describeSurroundings,
   describeTarget,
 } from "../../utils/ar/guidance.js";
-import { sortByDistance } from "../../utils/ar/places.js";
 import { getTurnDegrees } from "../../utils/geo.js";
 import { formatCount } from "../../utils/text.js";
 import { findPlacement } from "../../utils/ar/labelFrame.js";
 import Icon from "../common/Icon.js";
 import ArrowRow from "./ArrowRow.js";
 import GuidanceCard from "./GuidanceCard.js";
-import PlaceListSheet from "./PlaceListSheet.js";
 
 // A turn button moves the view by three quarters of its width, so no place is skipped.
 const TURN_HALF_VIEW_COUNT = { left: -1.5, right: 1.5 };
@@ -38,22 +35,26 @@ export default function ViewSummary({
   frame,
   partition,
   target,
+  position,
   isCameraMode,
   isCompact,
   notices,
+  onOpenList,
   onOpenListing,
 }) {
-  // A list is a snapshot, so that it does not change as the visitor lowers the phone to read it.
-  const [list, setList] = useState(null);
   const units = useSettingsStore((state) => state.units);
   const { here, ahead } = partition;
   const unlabeledPlaces = ahead.filter(
     ({ listing }) => !findPlacement(frame, listing.id),
   );
-  const featuredPlace = target ?? sortByDistance(here)[0];
+  const featuredPlace = target ?? here[0];
 
-  function openList(title, places) {
-    setList({ title, places: sortByDistance(places) });
+  function handleCardPress() {
+    if (!target && here.length > 1) {
+      onOpenList("Right here", here);
+    } else {
+      onOpenListing(featuredPlace.listing);
+    }
   }
 
   function getEdgeButton(side) {
@@ -74,7 +75,7 @@ export default function ViewSummary({
       : {
           label: String(places.length),
           "aria-label": description,
-          onPress: () => openList(`To your ${side}`, places),
+          onPress: () => onOpenList(`To your ${side}`, places),
         };
   }
 
@@ -86,7 +87,7 @@ export default function ViewSummary({
           !frame.isSteep &&
           unlabeledPlaces.length > 0 && {
             label: `+${unlabeledPlaces.length} more`,
-            onPress: () => openList("More this way", unlabeledPlaces),
+            onPress: () => onOpenList("More this way", unlabeledPlaces),
           }
         }
         right={getEdgeButton("right")}
@@ -94,7 +95,7 @@ export default function ViewSummary({
       {notices}
       <GuidanceCard
         {...(target
-          ? describeTarget(target, frame, units)
+          ? describeTarget({ target, position, direction: frame, units })
           : describeSurroundings(partition, frame))}
         icon={
           target && !target.isHere ? (
@@ -111,17 +112,15 @@ export default function ViewSummary({
           label: "List",
           "aria-label": "List what is ahead",
           icon: isCompact ? undefined : "list",
-          onPress: () => openList("Ahead of you", [...here, ...ahead]),
+          onPress: () =>
+            onOpenList(
+              here.length > 0 ? "Right here and ahead" : "Ahead of you",
+              [...here, ...ahead],
+            ),
         }}
-        onPress={featuredPlace && (() => onOpenListing(featuredPlace.listing))}
+        isAnnounced={Boolean(target)}
+        onPress={featuredPlace && handleCardPress}
       />
-      {list && (
-        <PlaceListSheet
-          {...list}
-          onOpenListing={onOpenListing}
-          onClose={() => setList(null)}
-        />
-      )}
     </>
   );
 }

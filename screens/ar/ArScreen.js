@@ -6,11 +6,13 @@ import AccessProblem from "../../components/ar/AccessProblem.js";
 import ArScene from "../../components/ar/ArScene.js";
 import GuideGate from "../../components/common/GuideGate.js";
 import Screen from "../../components/common/Screen.js";
+import { CATEGORY_KEYS } from "../../constants/categories.js";
 import { useArSession } from "../../hooks/useArSession.js";
 import { useIsScreenActive } from "../../hooks/useIsScreenActive.js";
 import { useGuideStore } from "../../stores/guideStore.js";
 
 export default function ArScreen({ navigation, route }) {
+  const { listingId, category } = route.params ?? {};
   const [isCameraMode, setIsCameraMode] = useState(true);
   const isActive = useIsScreenActive();
   const isGuideLoaded = useGuideStore(
@@ -42,7 +44,8 @@ export default function ArScreen({ navigation, route }) {
   return (
     <ArScene
       frameStore={session.frameStore}
-      targetId={route.params?.listingId}
+      targetId={listingId}
+      initialCategory={CATEGORY_KEYS.includes(category) ? category : null}
       isActive={isActive}
       isCameraMode={isCameraMode}
       isCompassPoor={session.isCompassPoor}

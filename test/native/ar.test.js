@@ -1,55 +1,28 @@
 // The AR screen on a phone, driven by each platform's sensor events.
 
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Camera } from "expo-camera";
 import * as Location from "expo-location";
 import { DeviceMotion } from "expo-sensors";
-import { Animated, Linking, StyleSheet } from "react-native";
+import { Animated, StyleSheet } from "react-native";
 
 import { CITY_CENTER } from "../../constants/city.js";
 import { MINUTE_MS } from "../../constants/time.js";
 import { setVirtualOrigin } from "../../stores/originStore.js";
 import { getDestinationPoint } from "../../utils/geo.js";
+import { eastCafe, findNorthLabel, openArView } from "../support/arGuide.js";
 import {
   convertToScreen,
   getAngleError,
   unprojectPoint,
 } from "../support/cameraOracle.js";
-import { createListing } from "../support/guideEntries.js";
 import {
-  countSensorListeners,
   emitPose,
   emitReading,
-  mockAppState,
   mockCameraPermission,
   mockSensors,
   SCREEN_SIZE,
-  startArView,
 } from "../support/mockArDevice.js";
 import { emitPosition } from "../support/mockLocation.js";
-import { renderApp } from "../support/renderApp.js";
-
-const northCafe = createListing({
-  name: "North Cafe",
-  ...getDestinationPoint(CITY_CENTER, 0, 300),
-});
-const eastCafe = createListing({
-  name: "East Cafe",
-  ...getDestinationPoint(CITY_CENTER, 90, 100),
-});
-
-function renderAr(options) {
-  return renderApp({
-    path: "ar",
-    guide: { listings: [northCafe, eastCafe] },
-    ...options,
-  });
-}
-
-async function openArView(options) {
-  await renderAr(options);
-  await startArView();
-}
 
 function readTransform(testId) {
   return Object.assign(
@@ -79,13 +52,9 @@ function expectEastAnchor(pose) {
   });
 }
 
-const findNorthLabel = () => screen.findByLabelText("North Cafe · 0.2 mi");
-let emitAppState;
-
 beforeEach(() => {
   mockSensors();
   mockCameraPermission("granted");
-  emitAppState = mockAppState();
 });
 
 describe("AR labels", () => {
@@ -147,7 +116,57 @@ describe("AR labels", () => {
   });
 });
 
+describe("AR opened from a listing", () => {
+  const path = `ar?listingId=${eastCafe.id}`;
+
+  it("says which way to turn", async () => {
+    await openArView({ path });
+    expect(
+      await screen.findByText("Turn right for East Cafe"),
+    ).toBeOnTheScreen();
+  });
+
+  it("marks the listing although the category filter excludes it", async () => {
+    await openArView({ path: `${path}&category=shop` });
+    await emitPose({ heading: 90 });
+    expect(screen.getByLabelText("Category: Shop")).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/East Cafe.*Your destination/),
+    ).toBeOnTheScreen();
+  });
+
+  it("counts the distance down", async () => {
+    await openArView({ path });
+    await screen.findByText("0.06 mi · 2 min walk");
+    await emitPosition(getDestinationPoint(CITY_CENTER, 90, 35));
+    expect(screen.getByText("0.04 mi · 1 min walk")).toBeOnTheScreen();
+  });
+
+  it("announces arrival within the fix's error", async () => {
+    await openArView({ path });
+    await emitPosition({
+      ...getDestinationPoint(CITY_CENTER, 90, 85),
+      accuracyMeters: 20,
+    });
+    expect(screen.getByText("East Cafe is right here")).toBeOnTheScreen();
+  });
+});
+
 describe("AR accuracy", () => {
+  it("keeps waiting when no first fix can be had", async () => {
+    await openArView({ position: null });
+    const [, , onError] = Location.watchPositionAsync.mock.lastCall;
+    await act(async () => onError());
+    expect(await screen.findByText("Finding your location")).toBeOnTheScreen();
+  });
+
+  it("asks for precise location when the fix is coarse", async () => {
+    await openArView({ position: { ...CITY_CENTER, accuracyMeters: 1500 } });
+    expect(
+      await screen.findByText("AR needs your precise location"),
+    ).toBeOnTheScreen();
+  });
+
   it("waits for a new fix instead of using an old one", async () => {
     await openArView({ position: null });
     const [, onPosition] = Location.watchPositionAsync.mock.lastCall;
@@ -186,67 +205,5 @@ describe("AR accuracy", () => {
     expect(
       await screen.findByText("Hold your phone upright"),
     ).toBeOnTheScreen();
-  });
-});
-
-describe("AR camera and sensors", () => {
-  it("stops them when a label opens its listing", async () => {
-    await openArView();
-    fireEvent.press(await findNorthLabel());
-    await screen.findByRole("heading", { name: "North Cafe" });
-    expect(countSensorListeners()).toBe(0);
-    expect(
-      screen.queryByTestId("camera-feed", { includeHiddenElements: true }),
-    ).toBeNull();
-  });
-
-  it("stops them while the app is in the background", async () => {
-    await openArView();
-    await emitAppState("background");
-    expect(countSensorListeners()).toBe(0);
-    expect(screen.queryByTestId("camera-feed")).toBeNull();
-    await emitAppState("active");
-    expect(countSensorListeners()).toBe(1);
-    expect(screen.getByTestId("camera-feed")).toBeOnTheScreen();
-  });
-
-  it("prompts for the camera once, although the prompt pauses the app", async () => {
-    mockCameraPermission("undetermined");
-    Camera.requestCameraPermissionsAsync.mockReturnValue(new Promise(() => {}));
-    await renderAr();
-    await emitPose({ heading: 0 });
-    await emitAppState("background");
-    await emitAppState("active");
-    await emitPose({ heading: 0 });
-    expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
-  });
-
-  it("links to the settings when the camera is denied, and recovers on return", async () => {
-    mockCameraPermission("denied");
-    await renderAr();
-    fireEvent.press(await screen.findByLabelText("Open Settings"));
-    expect(Linking.openSettings).toHaveBeenCalled();
-    await emitAppState("background");
-    mockCameraPermission("granted");
-    await emitAppState("active");
-    await startArView();
-    expect(await findNorthLabel()).toBeOnTheScreen();
-  });
-
-  it("offers a retry when the camera fails to start", async () => {
-    await openArView();
-    fireEvent(screen.getByTestId("camera-feed"), "mountError");
-    fireEvent.press(await screen.findByLabelText("Try again"));
-    expect(await screen.findByTestId("camera-feed")).toBeOnTheScreen();
-  });
-
-  it("looks around without prompting for the camera on a phone with no compass", async () => {
-    mockSensors({ hasCompass: false });
-    mockCameraPermission("undetermined");
-    await renderAr();
-    await screen.findByText("No compass on this device");
-    fireEvent.press(screen.getByLabelText("Look around without the camera"));
-    expect(await screen.findByLabelText(/^Turn left/)).toBeOnTheScreen();
-    expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
   });
 });

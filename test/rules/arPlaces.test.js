@@ -10,7 +10,11 @@ import {
   describeSurroundings,
   describeTarget,
 } from "../../utils/ar/guidance.js";
-import { locatePlaces, partitionPlaces } from "../../utils/ar/places.js";
+import {
+  createPlaceLocator,
+  locatePlaces,
+  partitionPlaces,
+} from "../../utils/ar/places.js";
 import { isFixCurrent, smoothPosition } from "../../utils/ar/position.js";
 import { getDestinationPoint, getDistanceMeters } from "../../utils/geo.js";
 import { getAngleError } from "../support/cameraOracle.js";
@@ -70,6 +74,22 @@ describe("AR places", () => {
     expect(place.isHere).to.equal(false);
   });
 
+  it("keeps a place here until it is clearly outside the error", () => {
+    const locateNextPlaces = createPlaceLocator();
+    const hereStates = [22, 19, 22, 31].map((meters) => {
+      const position = {
+        ...getDestinationPoint(CITY_CENTER, 0, meters),
+        accuracyMeters: 20,
+      };
+      return locateNextPlaces({
+        listings: [{ id: 0, ...CITY_CENTER }],
+        position,
+        rangeMeters: AR_MAX_RANGE_METERS,
+      })[0].isHere;
+    });
+    expect(hereStates).to.deep.equal([false, true, true, false]);
+  });
+
   it("partitions places around a heading near north", () => {
     const places = locateSites([
       [350, 100],
@@ -105,6 +125,15 @@ describe("AR position", () => {
 
   it("damps a step that is within the fix's error", () => {
     expect(measureSmoothedStep(9, 1000)).to.be.within(1, 4);
+  });
+
+  it("holds the peak error until it clearly improves", () => {
+    let position = null;
+    const heldMeters = [22, 28, 22, 27, 8].map((accuracyMeters) => {
+      position = smoothPosition(position, { ...start, accuracyMeters });
+      return position.accuracyMeters;
+    });
+    expect(heldMeters).to.deep.equal([22, 28, 28, 28, 8]);
   });
 
   it("follows a step that exceeds the fix's error", () => {
@@ -147,7 +176,10 @@ describe("AR fix age", () => {
 describe("AR guidance", () => {
   const direction = { heading: 355, halfViewDegrees: 17 };
   const createPlace = (overrides) => ({
-    listing: { name: "Marea Coffee" },
+    listing: {
+      name: "Marea Coffee",
+      ...getDestinationPoint(CITY_CENTER, 0, 130),
+    },
     bearing: 0,
     distanceMeters: 130,
     ...overrides,
@@ -161,18 +193,34 @@ describe("AR guidance", () => {
   ]) {
     it(`says "${title}" for bearing ${bearing}`, () => {
       expect(
-        describeTarget(createPlace({ bearing }), direction, "F"),
-      ).to.deep.equal({ title, detail: "0.08 mi · facing N" });
+        describeTarget({
+          target: createPlace({ bearing }),
+          position: CITY_CENTER,
+          direction,
+          units: "F",
+        }),
+      ).to.deep.equal({ title, detail: "0.08 mi · 2 min walk" });
     });
   }
 
   it("says how far away a target beyond the range is", () => {
-    const { detail } = describeTarget(
-      createPlace({ distanceMeters: 2900 }),
+    const { detail } = describeTarget({
+      target: createPlace({ distanceMeters: 2900 }),
+      position: CITY_CENTER,
       direction,
-      "C",
-    );
+      units: "C",
+    });
     expect(detail).to.equal("2.9 km away");
+  });
+
+  it("puts the state before a long name", () => {
+    const target = createPlace({
+      listing: { name: "Santa Barbara Museum of Art" },
+      isHere: true,
+    });
+    expect(describeTarget({ target }).title).to.equal(
+      "Right here: Santa Barbara Museum of Art",
+    );
   });
 
   it("names the nearest of the places that are right here", () => {

@@ -2,12 +2,14 @@
 
 import { AR_MAX_RANGE_METERS } from "../../constants/ar.js";
 import { getTurnDegrees } from "../geo.js";
-import { formatCount, joinDetails } from "../text.js";
-import { formatDistance } from "../units.js";
+import { estimateRoute } from "../straightLineRoute.js";
+import { capitalizeFirst, formatCount, joinDetails } from "../text.js";
+import { formatDistance, formatDuration } from "../units.js";
 import { sortByDistance } from "./places.js";
 
 export const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
 const MIN_BEHIND_DEGREES = 150;
+const MAX_LEADING_NAME_LENGTH = 20;
 
 export function getCompassPoint(bearing) {
   const pointCount = COMPASS_POINTS.length;
@@ -25,23 +27,38 @@ export function describeDistance({ isHere, distanceMeters }, units) {
   return isHere ? "Right here" : formatDistance(distanceMeters, units);
 }
 
+/** A long name goes last, so that truncation never removes `state`. */
+function describeState(name, state) {
+  return name.length > MAX_LEADING_NAME_LENGTH
+    ? `${capitalizeFirst(state)}: ${name}`
+    : `${name} is ${state}`;
+}
+
 /** Returns `{ title, detail }` for the place that AR was opened from. */
-export function describeTarget(target, { heading, halfViewDegrees }, units) {
-  const { name, address } = target.listing;
+export function describeTarget({ target, position, direction, units }) {
+  const { listing, bearing, distanceMeters } = target;
   if (target.isHere) {
-    return { title: `${name} is right here`, detail: address };
+    return {
+      title: describeState(listing.name, "right here"),
+      detail: listing.address,
+    };
   }
-  const turnDegrees = getTurnDegrees(heading, target.bearing);
-  const distance = formatDistance(target.distanceMeters, units);
+  const turnDegrees = getTurnDegrees(direction.heading, bearing);
+  const distance = formatDistance(distanceMeters, units);
+  const { seconds } = estimateRoute({
+    from: position,
+    to: listing,
+    mode: "walking",
+  });
   return {
     title:
-      Math.abs(turnDegrees) <= halfViewDegrees
-        ? `${name} is ahead`
-        : `${describeTurn(turnDegrees)} for ${name}`,
+      Math.abs(turnDegrees) <= direction.halfViewDegrees
+        ? describeState(listing.name, "ahead")
+        : `${describeTurn(turnDegrees)} for ${listing.name}`,
     detail:
-      target.distanceMeters > AR_MAX_RANGE_METERS
+      distanceMeters > AR_MAX_RANGE_METERS
         ? `${distance} away`
-        : joinDetails(distance, `facing ${getCompassPoint(heading)}`),
+        : joinDetails(distance, `${formatDuration(seconds)} walk`),
   };
 }
 

@@ -10,8 +10,8 @@ const HORIZON_CLEARANCE = 28;
 
 /** `bounds` is the free rectangle, `{ x, y, width, height }` in screen points. */
 export function createLabelArea({ view, bounds, systemFontScale }) {
-  const fontScale = Math.min(systemFontScale, LABEL_METRICS.maxFontScale);
-  const labelHeight = getLabelHeight(fontScale);
+  const fontScale = clamp(systemFontScale, 1, LABEL_METRICS.maxFontScale);
+  const labelHeight = getLabelHeight(LABEL_METRICS.maxNameLineCount, fontScale);
   const countRows = (height) => Math.floor(height / (labelHeight + LABEL_GAP));
   const fittingRowCount = countRows(
     bounds.height - 2 * (HORIZON_CLEARANCE - LABEL_GAP),

@@ -9,7 +9,7 @@ import {
   projectTurn,
 } from "./projection.js";
 
-const STEEP_PITCH_DEGREES = 55;
+const STEEP_PITCH_DEGREES = 45;
 const ANGLE_HYSTERESIS_DEGREES = 2.5;
 // The projection diverges at 90° from the heading.
 const MAX_TURN_DEGREES = 70;

@@ -10,7 +10,7 @@ import {
   insertLabel,
   isCellEmpty,
 } from "./labelRings.js";
-import { getLabelWidth } from "./labelSize.js";
+import { getLabelSize } from "./labelSize.js";
 import { sortByDistance } from "./places.js";
 import { getSpannedDegrees } from "./projection.js";
 
@@ -23,11 +23,12 @@ const RESET_DISTANCE_METERS = 100;
 const NEAREST_CANDIDATE_COUNT = 150;
 
 function createLabel(place, rank, { view, fontScale }) {
-  const width = getLabelWidth(place.listing, fontScale);
+  const { width, height } = getLabelSize(place.listing, fontScale);
   return {
     id: place.listing.id,
     place,
     width,
+    height,
     rank: place.isTarget ? 0 : rank,
     cellIndex: getCellIndex(place.bearing),
     cellRadius: Math.floor(getSpannedDegrees(width / 2, view)),
@@ -70,7 +71,7 @@ function selectCandidates(places, labeledIds) {
 }
 
 /**
- * Returns a layout whose `labels` are `{ id, place, width, rowIndex }`, in order of priority.
+ * Returns a layout whose `labels` are `{ id, place, width, height, rowIndex }`, in order of priority.
  * Labels in `previousLayout` keep their row where possible.
  */
 export function layOutLabels({ places, position, area, previousLayout }) {

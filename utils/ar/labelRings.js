@@ -2,6 +2,7 @@
 // A label has a `cellIndex`, a `cellRadius`, a `rank` (lower wins) and a `rowIndex` (null while it has no row).
 
 export const CELL_COUNT = 360;
+// An empty cell acts as a label with no row that every other label outranks.
 const EMPTY_CELL = { rank: Infinity, rowIndex: null };
 
 export function createRings(rowCount) {

@@ -1,12 +1,14 @@
 // Label dimensions. Rows are assigned before any label is rendered, so text widths are estimated.
 
 import { memoizeByIdentity } from "../memoize.js";
+import { clamp } from "../numbers.js";
 
 export const LABEL_METRICS = {
   padding: 6,
   iconSize: 30,
   nameFontSize: 14,
   nameLineHeight: 16,
+  maxNameLineCount: 2,
   detailLineHeight: 16,
   // The list of places shows the same text at the full system size.
   maxFontScale: 1.5,
@@ -37,16 +39,25 @@ const estimateNameWidth = memoizeByIdentity(({ name }) => {
   return widthEm * LABEL_METRICS.nameFontSize;
 });
 
-/** Returns the height of a label whose name takes two lines. */
-export function getLabelHeight(fontScale) {
+export function getLabelHeight(nameLineCount, fontScale) {
   const { padding, nameLineHeight, detailLineHeight } = LABEL_METRICS;
-  return 2 * padding + (2 * nameLineHeight + detailLineHeight) * fontScale;
+  return (
+    2 * padding +
+    (nameLineCount * nameLineHeight + detailLineHeight) * fontScale
+  );
 }
 
-export function getLabelWidth(listing, fontScale) {
-  const textWidth = Math.max(
-    Math.min(estimateNameWidth(listing), MAX_TEXT_WIDTH),
-    listing.hours ? MIN_TEXT_WIDTH_WITH_HOURS : MIN_TEXT_WIDTH,
-  );
-  return NON_TEXT_WIDTH + Math.ceil(textWidth * fontScale);
+export function getLabelSize(listing, fontScale) {
+  const nameWidth = estimateNameWidth(listing);
+  const minTextWidth = listing.hours
+    ? MIN_TEXT_WIDTH_WITH_HOURS
+    : MIN_TEXT_WIDTH;
+  const textWidth = clamp(nameWidth, minTextWidth, MAX_TEXT_WIDTH);
+  return {
+    width: NON_TEXT_WIDTH + Math.ceil(textWidth * fontScale),
+    height: getLabelHeight(
+      nameWidth > MAX_TEXT_WIDTH ? LABEL_METRICS.maxNameLineCount : 1,
+      fontScale,
+    ),
+  };
 }

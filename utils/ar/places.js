@@ -11,25 +11,37 @@ import { clamp } from "../numbers.js";
 
 // A shorter distance would be shown as "0.00 mi".
 const MIN_HERE_RADIUS_METERS = 9;
-// An approximate fix can be wrong by kilometers, and "Right here" would then be false.
+// Beyond this distance, "Right here" is false however poor the fix.
 const MAX_HERE_RADIUS_METERS = 100;
+// A place stays here until it is this much farther, so that position noise does not toggle it.
+const HERE_EXIT_FACTOR = 1.5;
 
 /**
  * Returns `{ listing, distanceMeters, bearing, isHere, isTarget }` for `listings` within
  * `rangeMeters` of `position`, and for `targetId` at any distance.
  * `isHere` marks a place inside the position's error, whose bearing is meaningless.
+ * `hereIds` are the listings that were here at the previous position.
  */
-export function locatePlaces({ listings, position, rangeMeters, targetId }) {
+export function locatePlaces({
+  listings,
+  position,
+  rangeMeters,
+  targetId,
+  hereIds = [],
+}) {
   const hereRadiusMeters = clamp(
     position.accuracyMeters ?? 0,
     MIN_HERE_RADIUS_METERS,
     MAX_HERE_RADIUS_METERS,
   );
+  const exitRadiusMeters = hereRadiusMeters * HERE_EXIT_FACTOR;
   const metersPerDegreeLongitude =
     METERS_PER_DEGREE_LATITUDE * Math.cos(position.lat * RADIANS_PER_DEGREE);
   const places = [];
   function addPlace(listing, distanceMeters, bearing, isTarget) {
-    const isHere = distanceMeters < hereRadiusMeters;
+    const isHere =
+      distanceMeters < hereRadiusMeters ||
+      (distanceMeters < exitRadiusMeters && hereIds.includes(listing.id));
     places.push({ listing, distanceMeters, bearing, isHere, isTarget });
   }
 
@@ -59,6 +71,18 @@ export function locatePlaces({ listings, position, rangeMeters, targetId }) {
     }
   }
   return places;
+}
+
+/** Returns a `locatePlaces` that carries `hereIds` from each call to the next. */
+export function createPlaceLocator() {
+  let hereIds = [];
+  return (query) => {
+    const places = locatePlaces({ ...query, hereIds });
+    hereIds = places
+      .filter((place) => place.isHere)
+      .map((place) => place.listing.id);
+    return places;
+  };
 }
 
 export function sortByDistance(places) {

@@ -5,6 +5,8 @@ import { getDistanceMeters } from "../geo.js";
 
 const MAX_FIX_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_GOOD_ACCURACY_METERS = 30;
+const MAX_USABLE_ACCURACY_METERS = 300;
+const ACCURACY_RELEASE_FACTOR = 0.55;
 const MAX_WALKING_METERS_PER_SECOND = 2;
 
 /**
@@ -25,25 +27,39 @@ export function isFixPoor({ accuracyMeters }) {
   return accuracyMeters > MAX_GOOD_ACCURACY_METERS;
 }
 
-/**
- * Moves `position` toward `fix`, each `{ lat, lng, accuracyMeters, timestampMs }`. The weight of `fix`
- * is the share of its displacement that walking, as opposed to its error, can explain.
- */
-export function smoothPosition(position, fix) {
-  if (
-    !position ||
-    !fix.accuracyMeters ||
-    getDistanceMeters(position, fix) > 2 * fix.accuracyMeters
-  ) {
-    return fix;
+/** Phones with precise location turned off report errors of kilometers. */
+export function isFixCoarse({ accuracyMeters }) {
+  return accuracyMeters > MAX_USABLE_ACCURACY_METERS;
+}
+
+/** The weight of `fix` is the share of its displacement that walking, as opposed to its error, can explain. */
+function getFixWeight(position, fix) {
+  if (getDistanceMeters(position, fix) >= 2 * fix.accuracyMeters) {
+    return 1;
   }
   const elapsedSeconds =
     Math.max(fix.timestampMs - position.timestampMs, 0) / SECOND_MS;
   const walkableMeters = MAX_WALKING_METERS_PER_SECOND * elapsedSeconds;
-  const weight = walkableMeters / (walkableMeters + fix.accuracyMeters / 2);
+  return walkableMeters / (walkableMeters + fix.accuracyMeters / 2);
+}
+
+/** The reported error varies from fix to fix, so its peak is held until it clearly improves. */
+function holdAccuracy(heldMeters, reportedMeters) {
+  return reportedMeters < heldMeters * ACCURACY_RELEASE_FACTOR
+    ? reportedMeters
+    : Math.max(heldMeters, reportedMeters);
+}
+
+/** Moves `position` toward `fix`, each `{ lat, lng, accuracyMeters, timestampMs }`. */
+export function smoothPosition(position, fix) {
+  if (!position || !fix.accuracyMeters) {
+    return fix;
+  }
+  const weight = getFixWeight(position, fix);
   return {
-    ...fix,
     lat: position.lat + (fix.lat - position.lat) * weight,
     lng: position.lng + (fix.lng - position.lng) * weight,
+    accuracyMeters: holdAccuracy(position.accuracyMeters, fix.accuracyMeters),
+    timestampMs: fix.timestampMs,
   };
 }
