@@ -33,11 +33,7 @@ export default function NotificationRow({
       subtitle={subtitle}
       trailing={
         <View aria-hidden inert style={styles.indicator}>
-          <Switch
-            accessibilityLabel={title}
-            value={isEnabled}
-            onValueChange={setEnabled}
-          />
+          <Switch value={isEnabled} />
         </View>
       }
       onPress={() => setEnabled(!isEnabled)}

@@ -2,7 +2,7 @@
 
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
-import { Platform, Switch } from "react-native";
+import { Platform } from "react-native";
 
 import { HOUR_MS } from "../../constants/time.js";
 import { resetCache, syncGuide } from "../../stores/guideStore.js";
@@ -188,15 +188,12 @@ describe("tapping a notification", () => {
 });
 
 describe("permission", () => {
-  // The host component and its props differ by platform, so this finds React Native's Switch.
   const getSwitch = () =>
-    screen
-      .UNSAFE_getAllByType(Switch)
-      .find(({ props }) => props.accessibilityLabel === "Event reminders");
+    screen.getByRole("switch", { name: "Event reminders" });
 
   async function turnSwitchOn({ granted }) {
     Notifications.requestPermissionsAsync.mockResolvedValue({ granted });
-    await act(async () => fireEvent(getSwitch(), "valueChange", true));
+    await act(async () => fireEvent.press(getSwitch()));
   }
 
   beforeEach(async () => {
@@ -207,17 +204,17 @@ describe("permission", () => {
   it("is not requested for a choice that came from the account", async () => {
     await saveSettings({ notifyEvents: true });
     expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
-    expect(getSwitch().props.value).toBe(false);
+    expect(getSwitch()).not.toBeChecked();
   });
 
   it("turns the switch on when granted", async () => {
     await turnSwitchOn({ granted: true });
-    expect(getSwitch().props.value).toBe(true);
+    expect(getSwitch()).toBeChecked();
   });
 
   it("leaves the switch off and offers the system settings when refused", async () => {
     await turnSwitchOn({ granted: false });
-    expect(getSwitch().props.value).toBe(false);
+    expect(getSwitch()).not.toBeChecked();
     expect(
       screen.getByRole("button", { name: "Open settings" }),
     ).toBeOnTheScreen();
