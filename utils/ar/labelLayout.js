@@ -3,7 +3,6 @@
 
 import { getDistanceMeters } from "../geo.js";
 import {
-  CELL_COUNT,
   createRings,
   getCellIndex,
   insertIntoBestRow,
@@ -19,8 +18,10 @@ const EXISTING_DISTANCE_FACTOR = 0.7;
 // Position noise stays below this distance, so it never moves a label to another row.
 const ROW_CHANGE_DISTANCE_METERS = 10;
 const RESET_DISTANCE_METERS = 100;
-// More than fit in all rows of a phone. The limit bounds the time of a layout.
-const NEAREST_CANDIDATE_COUNT = 150;
+// About as many as fit in all rows of a phone. The limit bounds the time of a layout.
+const NEAREST_CANDIDATE_COUNT = 120;
+const SECTOR_DEGREES = 3;
+const SECTOR_COUNT = 360 / SECTOR_DEGREES;
 
 function createLabel(place, rank, { view, fontScale }) {
   const { width, height } = getLabelSize(place.listing, fontScale);
@@ -36,13 +37,13 @@ function createLabel(place, rank, { view, fontScale }) {
   };
 }
 
-/** Returns the target, then by distance: the nearest places, the nearest on each bearing, and `labeledIds`. */
+/** Returns the target, then by distance: the nearest places, the nearest in each sector, and `labeledIds`. */
 function selectCandidates(places, labeledIds) {
   const distances = new Float64Array(
     places.map((place) => place.distanceMeters),
   );
   const cutoffMeters = distances.sort()[NEAREST_CANDIDATE_COUNT] ?? Infinity;
-  const nearestByCell = new Array(CELL_COUNT).fill(null);
+  const nearestBySector = new Array(SECTOR_COUNT).fill(null);
   const targets = [];
   const candidates = [];
   for (const place of places) {
@@ -57,16 +58,16 @@ function selectCandidates(places, labeledIds) {
     ) {
       candidates.push(place);
     } else {
-      const cellIndex = getCellIndex(place.bearing);
-      const nearest = nearestByCell[cellIndex];
+      const sectorIndex = Math.floor(place.bearing / SECTOR_DEGREES);
+      const nearest = nearestBySector[sectorIndex];
       if (!nearest || place.distanceMeters < nearest.distanceMeters) {
-        nearestByCell[cellIndex] = place;
+        nearestBySector[sectorIndex] = place;
       }
     }
   }
   return [
     ...targets,
-    ...sortByDistance(candidates.concat(nearestByCell.filter(Boolean))),
+    ...sortByDistance(candidates.concat(nearestBySector.filter(Boolean))),
   ];
 }
 
