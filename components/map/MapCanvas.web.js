@@ -25,6 +25,7 @@ export default function MapCanvas({
   sources,
   camera,
   isInteractive,
+  isCompact,
   bottomInset,
   onPinsPress,
   onPress,
@@ -67,6 +68,7 @@ export default function MapCanvas({
         container: containerRef.current,
         label,
         isInteractive,
+        isCompact,
       });
       handleCreate(newMap);
       const images = await waitForMapAssets(newMap);
@@ -85,7 +87,7 @@ export default function MapCanvas({
       isRemoved = true;
       newMap?.remove();
     };
-  }, [engine, label, isInteractive, onError]);
+  }, [engine, label, isInteractive, isCompact, onError]);
 
   useEffect(() => {
     map?.getSource("pins").setData(sources.pins);

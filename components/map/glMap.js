@@ -41,11 +41,18 @@ export function moveCamera(
   }
 }
 
-export function createGlMap({ engine, container, label, isInteractive }) {
+export function createGlMap({
+  engine,
+  container,
+  label,
+  isInteractive,
+  isCompact,
+}) {
   const map = new engine.gl.Map({
     ...engine.options,
     container,
     interactive: isInteractive,
+    cooperativeGestures: isInteractive && isCompact,
     maxZoom: MAX_MAP_ZOOM,
     dragRotate: false,
     touchPitch: false,

@@ -1,8 +1,12 @@
 // Default mocks for the native modules that the app imports at startup. A test file may override any of them.
 
 import { configure } from "@testing-library/react-native";
+import { NativeModules } from "react-native";
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Both native Mapbox modules define this event, but the library's mock does not.
+NativeModules.RNMBXModule.EventTypes.MapLoadingError = "MapLoadingError";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual(
