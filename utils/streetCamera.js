@@ -1,13 +1,14 @@
 // Keeps the viewer's camera inside the picture. Angles are degrees and lengths are screen points.
 
 import { getTurnDegrees, normalizeDegrees } from "./geo.js";
+import { clamp } from "./numbers.js";
 
 const MAX_PITCH_DEGREES = 85;
 const MAX_FLAT_ZOOM = 6;
 
 /** Returns the midpoint when `min` exceeds `max`. */
-function clamp(value, min, max) {
-  return min > max ? (min + max) / 2 : Math.min(Math.max(value, min), max);
+function clampOrCenter(value, min, max) {
+  return min > max ? (min + max) / 2 : clamp(value, min, max);
 }
 
 /** Rounds to a tenth of a degree, in [0, 360). */
@@ -27,10 +28,14 @@ export function clampDirection({ heading, pitch }, fieldOfView, image) {
       ? 180
       : (horizontalDegrees - fieldOfView.horizontal) / 2;
   const centerHeading = image.heading ?? 0;
-  const turn = clamp(getTurnDegrees(centerHeading, heading), -maxTurn, maxTurn);
+  const turn = clampOrCenter(
+    getTurnDegrees(centerHeading, heading),
+    -maxTurn,
+    maxTurn,
+  );
   return {
     heading: normalizeDegrees(centerHeading + turn),
-    pitch: clamp(
+    pitch: clampOrCenter(
       pitch,
       -getPitchLimit(-bottomDegrees),
       getPitchLimit(topDegrees),
@@ -44,7 +49,7 @@ export function clampDirection({ heading, pitch }, fieldOfView, image) {
  */
 export function transformFlatPhoto({ zoom, x, y }, gesture, photo, viewport) {
   const { scale = 1, focus = { x: 0, y: 0 }, deltaX = 0, deltaY = 0 } = gesture;
-  const nextZoom = clamp(zoom * scale, 1, MAX_FLAT_ZOOM);
+  const nextZoom = clampOrCenter(zoom * scale, 1, MAX_FLAT_ZOOM);
   const fitScale = Math.min(
     viewport.width / photo.width,
     viewport.height / photo.height,
@@ -52,7 +57,7 @@ export function transformFlatPhoto({ zoom, x, y }, gesture, photo, viewport) {
   const width = photo.width * fitScale * nextZoom;
   const height = photo.height * fitScale * nextZoom;
   const getOffset = (offset, focusOffset, delta, overflow) =>
-    clamp(
+    clampOrCenter(
       focusOffset + ((offset - focusOffset) * nextZoom) / zoom + delta,
       -overflow / 2,
       overflow / 2,

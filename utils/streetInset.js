@@ -5,6 +5,7 @@ import {
   getDistanceMeters,
   RADIANS_PER_DEGREE,
 } from "./geo.js";
+import { clamp } from "./numbers.js";
 
 export const INSET_SIZE = 108;
 const INSET_RADIUS = INSET_SIZE / 2 - 8;
@@ -24,7 +25,7 @@ function getRangeMeters(origin, images) {
     .map((image) => getDistanceMeters(origin, image));
   const rangeMeters =
     VISIBLE_STEP_COUNT * Math.max(0, ...stepLengths) || MAX_RANGE_METERS;
-  return Math.min(Math.max(rangeMeters, MIN_RANGE_METERS), MAX_RANGE_METERS);
+  return clamp(rangeMeters, MIN_RANGE_METERS, MAX_RANGE_METERS);
 }
 
 /** Returns `{ dots, links, listingPoint }`. A listing out of range is held at the edge. */

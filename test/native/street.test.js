@@ -120,15 +120,21 @@ describe("Street View", () => {
   });
 
   it("shows a plain picture when the WebView stays blank", async () => {
-    const setTimeoutSpy = jest.spyOn(globalThis, "setTimeout");
-    await openStreetView(cafe);
-    await postMessage("$$dom_ready");
-    const [handleTimeout] = setTimeoutSpy.mock.calls.findLast(
-      ([, delayMs]) => delayMs === READY_TIMEOUT_MS,
-    );
-    await act(async () => handleTimeout());
-    expect(
-      screen.getByLabelText("Still picture of the street"),
-    ).toBeOnTheScreen();
+    // Fake timers would stall the rest of the app, so only this delay is shortened.
+    const originalSetTimeout = setTimeout;
+    globalThis.setTimeout = (callback, delayMs, ...args) =>
+      originalSetTimeout(
+        callback,
+        delayMs === READY_TIMEOUT_MS ? 0 : delayMs,
+        ...args,
+      );
+    try {
+      await openStreetView(cafe);
+      expect(
+        await screen.findByLabelText("Still picture of the street"),
+      ).toBeOnTheScreen();
+    } finally {
+      globalThis.setTimeout = originalSetTimeout;
+    }
   });
 });

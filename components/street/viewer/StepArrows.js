@@ -6,26 +6,39 @@ import { useStore } from "zustand";
 import { palette } from "../../../theme/palette.js";
 import { floatingStyle, MIN_TOUCH_SIZE, radii } from "../../../theme/tokens.js";
 import { RADIANS_PER_DEGREE } from "../../../utils/geo.js";
+import { clamp } from "../../../utils/numbers.js";
 import { getDirectionName } from "../../../utils/streetImageText.js";
 import Icon from "../../common/Icon.js";
 import Touchable from "../../common/Touchable.js";
 
-const RING_RADIUS = 80;
+const MIN_RING_RADIUS = 60;
+const MAX_RING_RADIUS = 88;
 // The ring lies on the ground, so it is foreshortened.
 const GROUND_SCALE = 0.68;
 const DISC_SIZE = 52;
-export const RING_HEIGHT = 2 * RING_RADIUS * GROUND_SCALE + MIN_TOUCH_SIZE;
 
-export default function StepArrows({ arrows, frameStore, bottom, onStep }) {
+/** The ring is smaller on a short screen, where it would reach the horizon. */
+export function getRingSize(viewHeight) {
+  const radius = clamp(viewHeight / 9, MIN_RING_RADIUS, MAX_RING_RADIUS);
+  return { radius, height: 2 * radius * GROUND_SCALE + MIN_TOUCH_SIZE / 2 };
+}
+
+export default function StepArrows({
+  arrows,
+  frameStore,
+  ring,
+  bottom,
+  onStep,
+}) {
   const heading = useStore(frameStore, (frame) => frame.heading);
   return (
-    <View style={[styles.center, { bottom: bottom + RING_HEIGHT / 2 }]}>
+    <View style={[styles.center, { bottom: bottom + ring.height / 2 }]}>
       {arrows.map(({ id, bearing, ringBearing }) => {
         const angle = (ringBearing - heading) * RADIANS_PER_DEGREE;
         const position = {
-          left: RING_RADIUS * Math.sin(angle) - DISC_SIZE / 2,
+          left: ring.radius * Math.sin(angle) - DISC_SIZE / 2,
           top:
-            -RING_RADIUS * GROUND_SCALE * Math.cos(angle) - MIN_TOUCH_SIZE / 2,
+            -ring.radius * GROUND_SCALE * Math.cos(angle) - MIN_TOUCH_SIZE / 2,
         };
         const transform = [
           { scaleY: GROUND_SCALE },

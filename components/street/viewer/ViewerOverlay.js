@@ -12,7 +12,7 @@ import {
   layOutMarkers,
 } from "../../../utils/streetMarkers.js";
 import LabelLayer from "../../ar/LabelLayer.js";
-import StepArrows, { RING_HEIGHT } from "./StepArrows.js";
+import StepArrows, { getRingSize } from "./StepArrows.js";
 
 /** `overlay` is `{ places, arrows, insets, units, fontScale }`; `insets` is the space that the app's controls cover. */
 export default function ViewerOverlay({
@@ -26,7 +26,8 @@ export default function ViewerOverlay({
     createStore(() => ({ ...EMPTY_FRAME, heading: 0, roll: 0 })),
   );
   const [lens, setLens] = useState(null);
-  const bottom = insets.bottom + (arrows.length > 0 ? RING_HEIGHT : 0);
+  const ring = getRingSize(lens?.height ?? 0);
+  const bottom = insets.bottom + (arrows.length > 0 ? ring.height : 0);
   const layout = useMemo(
     () =>
       lens &&
@@ -63,6 +64,7 @@ export default function ViewerOverlay({
         <StepArrows
           arrows={arrows}
           frameStore={frameStore}
+          ring={ring}
           bottom={insets.bottom}
           onStep={onStep}
         />

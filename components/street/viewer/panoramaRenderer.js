@@ -193,7 +193,12 @@ export function createPanoramaRenderer(container) {
       targetDirection = direction;
     },
 
-    zoomView: (stepCount) => viewer.zoomIn(stepCount * ZOOM_STEP_PERCENT),
+    zoomView(stepCount) {
+      // The inertia of an earlier pinch would override the step.
+      viewer.stopAll();
+      viewer.zoomIn(stepCount * ZOOM_STEP_PERCENT);
+    },
+
     destroy: () => viewer.destroy(),
   };
 }

@@ -1,6 +1,7 @@
 // Computes the output size, tile grid and angular coverage of a street photo.
 
 import { RADIANS_PER_DEGREE } from "../../../utils/geo.js";
+import { clamp } from "../../../utils/numbers.js";
 
 // The viewer loads one tile level, so a wider sphere would cost bandwidth and GPU memory at every zoom.
 const MAX_SPHERE_WIDTH_PIXELS = 8192;
@@ -40,7 +41,7 @@ export function getPanoramaLayout(size, panorama) {
     panorama.croppedTop === null
       ? maxTop / 2
       : panorama.croppedTop * sourceScale * scale;
-  const top = Math.round(Math.min(Math.max(requestedTop, 0), maxTop));
+  const top = Math.round(clamp(requestedTop, 0, maxTop));
 
   const centerX =
     panorama.croppedLeft === null
