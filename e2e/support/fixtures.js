@@ -9,6 +9,7 @@ import {
   buildListing,
 } from "../../server/test/support/contentFixtures.js";
 import { createTestBackend } from "../../server/test/support/testBackend.js";
+import { collectConsoleProblems } from "./consoleProblems.js";
 import { getBuildDirectory } from "./exportApp.js";
 import {
   closeServer,
@@ -16,10 +17,6 @@ import {
   listenOnLoopback,
   serveWebBuild,
 } from "./servers.js";
-
-// Chromium's own reports of failed requests, and of software rendering.
-const BROWSER_MESSAGE_PATTERN =
-  /^Failed to load resource|GL Driver Message|software WebGL/;
 
 export const test = baseTest.extend({
   buildEntry: ["dev", { option: true, scope: "worker" }],
@@ -88,21 +85,10 @@ export const test = baseTest.extend({
 
   consoleCheck: [
     async ({ context, expectedConsolePattern }, provide) => {
-      const problems = [];
-      context.on("weberror", (webError) =>
-        problems.push(String(webError.error())),
-      );
-      context.on(
-        "console",
-        (message) =>
-          ["error", "warning"].includes(message.type()) &&
-          problems.push(message.text()),
-      );
+      const problems = collectConsoleProblems(context);
       await provide();
       const unexpectedProblems = problems.filter(
-        (text) =>
-          !BROWSER_MESSAGE_PATTERN.test(text) &&
-          !expectedConsolePattern?.test(text),
+        (text) => !expectedConsolePattern?.test(text),
       );
       expect(unexpectedProblems, "console errors and warnings").toEqual([]);
     },

@@ -19,6 +19,20 @@ import { createTestDatabase } from "./testDatabase.js";
 export const STORAGE_TYPES = ["postgres", "memory"];
 export const EDITOR_EMAIL = "editor@paseo.example";
 
+/** Also creates the empty `mediaDirectory`. */
+export async function createTestSettings(databaseUrl) {
+  return {
+    databaseUrl,
+    publicUrl: "http://api.paseo.localhost",
+    webOrigins: ["http://app.paseo.localhost"],
+    tokenSecret: randomBytes(32).toString("hex"),
+    mailFrom: "Paseo <guide@paseo.example>",
+    editorEmails: [EDITOR_EMAIL],
+    trustProxy: 0,
+    mediaDirectory: await mkdtemp(path.join(tmpdir(), "paseo-media-")),
+  };
+}
+
 /** Returns the app's dependencies plus `{ app, pool, close }`. `overrides` replace dependencies. */
 export async function createTestBackend({
   storageType = "postgres",
@@ -27,25 +41,15 @@ export async function createTestBackend({
   ...overrides
 } = {}) {
   const logger = pino({ level: "error" });
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), "paseo-media-"));
   const database =
     storageType === "postgres"
       ? await createTestDatabase({ isMigrated })
       : null;
   const pool = database && createPool(database.url, logger);
+  const defaultSettings = await createTestSettings(database?.url);
 
   const dependencies = {
-    settings: {
-      databaseUrl: database?.url,
-      publicUrl: "http://api.paseo.localhost",
-      webOrigins: ["http://app.paseo.localhost"],
-      tokenSecret: randomBytes(32).toString("hex"),
-      mailFrom: "Paseo <guide@paseo.example>",
-      editorEmails: [EDITOR_EMAIL],
-      trustProxy: 0,
-      mediaDirectory,
-      ...settings,
-    },
+    settings: { ...defaultSettings, ...settings },
     logger,
     models: pool ? createModels(pool) : createMemoryModels(),
     mailer: createLocalMailer(),
@@ -57,7 +61,7 @@ export async function createTestBackend({
   async function close() {
     await pool?.end();
     await database?.drop();
-    await rm(mediaDirectory, { recursive: true, force: true });
+    await rm(defaultSettings.mediaDirectory, { recursive: true, force: true });
   }
 
   return { ...dependencies, app: createApp(dependencies), pool, close };
