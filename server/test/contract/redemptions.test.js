@@ -11,6 +11,7 @@ import { createContentService } from "../../services/contentService.js";
 import { advanceClock } from "../support/advanceClock.js";
 import { buildDeal, buildListing } from "../support/contentFixtures.js";
 import { countResponses, sendInParallel } from "../support/parallelRequests.js";
+import { buildRedemption } from "../support/redemptionFixtures.js";
 import { createTestBackend, STORAGE_TYPES } from "../support/testBackend.js";
 
 const PAST_DATES = { validFrom: "2025-01-10", validTo: "2025-01-15" };
@@ -46,13 +47,7 @@ for (const storageType of STORAGE_TYPES) {
     function postRedemption(deal, overrides) {
       return request(backend.app)
         .post("/redemptions")
-        .send({
-          id: randomUUID(),
-          dealId: deal.id,
-          deviceId: "device-1",
-          redeemedAt: getInstantFromNow(0),
-          ...overrides,
-        });
+        .send(buildRedemption(deal, overrides));
     }
 
     it("records a repeated id once under parallel requests", async () => {
