@@ -123,6 +123,7 @@ for (const platform of ["ios", "android"]) {
       places: listMarkedPlaces(image, [CAFE]),
       arrows: layOutArrows(listSteps(image, images)),
       units: "C",
+      fontScale: 1,
       insets: { top: 60, bottom: 120 },
     };
 

@@ -1,6 +1,7 @@
 // The street image routes, on PostgreSQL and on the in-memory models.
 
 import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
 
 import { expect } from "chai";
 import fc from "fast-check";
@@ -148,6 +149,14 @@ for (const storageType of STORAGE_TYPES) {
         fields,
       ).expect(201);
       expect(body).to.include(fields);
+    });
+
+    it("accepts a HEIC photo", async () => {
+      const photo = await readFile(
+        new URL("../fixtures/four-tiles.heic", import.meta.url),
+      );
+      const { body } = await uploadPhoto(photo, CITY_CENTER).expect(201);
+      expect(body.kind).to.equal("flat");
     });
 
     it("makes one image of the same file sent twice at once", async () => {
