@@ -13,6 +13,10 @@ import {
   locateField,
   pressButton,
 } from "../support/editor.js";
+import {
+  MAX_FIRST_LOAD_BYTES,
+  measureFirstLoadBytes,
+} from "../support/firstLoad.js";
 import { locateText } from "../support/listings.js";
 import { test } from "../support/releaseFixtures.js";
 import { signInThroughPopup } from "../support/signIn.js";
@@ -96,4 +100,10 @@ test("a build without a Mapbox token says that the map is unavailable", async ({
 }) => {
   await page.goto("/map");
   await expect(page.getByText("The map is unavailable")).toBeVisible();
+});
+
+test("the first load stays under its size limit, fonts included", async ({
+  page,
+}) => {
+  expect(await measureFirstLoadBytes(page)).toBeLessThan(MAX_FIRST_LOAD_BYTES);
 });
