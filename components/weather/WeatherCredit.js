@@ -2,14 +2,15 @@
 
 import { StyleSheet, View } from "react-native";
 
+import {
+  FORECAST_LICENSE_URL,
+  FORECAST_PROVIDER_URL,
+} from "../../constants/credits.js";
 import { openLink } from "../../stores/linkActions.js";
 import { palette } from "../../theme/palette.js";
 import { spacing } from "../../theme/tokens.js";
 import Touchable from "../common/Touchable.js";
 import Typography from "../common/Typography.js";
-
-const PROVIDER_URL = "https://open-meteo.com/";
-const LICENSE_URL = "https://creativecommons.org/licenses/by/4.0/";
 
 function CreditLink({ label, url }) {
   return (
@@ -28,12 +29,17 @@ function CreditLink({ label, url }) {
 
 export default function WeatherCredit({ isCompact = false }) {
   if (isCompact) {
-    return <CreditLink label="Weather by Open-Meteo" url={PROVIDER_URL} />;
+    return (
+      <CreditLink label="Weather by Open-Meteo" url={FORECAST_PROVIDER_URL} />
+    );
   }
   return (
     <View style={styles.row}>
-      <CreditLink label="Weather data by Open-Meteo.com" url={PROVIDER_URL} />
-      <CreditLink label="CC BY 4.0" url={LICENSE_URL} />
+      <CreditLink
+        label="Weather data by Open-Meteo.com"
+        url={FORECAST_PROVIDER_URL}
+      />
+      <CreditLink label="CC BY 4.0" url={FORECAST_LICENSE_URL} />
     </View>
   );
 }

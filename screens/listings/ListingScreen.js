@@ -12,13 +12,12 @@ import DealLink from "../../components/listing/DealLink.js";
 import ListingFacts from "../../components/listing/ListingFacts.js";
 import ListingHeading from "../../components/listing/ListingHeading.js";
 import MiniMap from "../../components/listing/MiniMap.js";
+import { OSM_COPYRIGHT_URL } from "../../constants/credits.js";
 import { useDeals, useListing } from "../../hooks/useGuide.js";
 import { openLink, shareListing } from "../../stores/linkActions.js";
 import { palette } from "../../theme/palette.js";
 import { hasCoordinates } from "../../utils/geo.js";
 import { getListingIcon } from "../../utils/listingIcon.js";
-
-const OSM_COPYRIGHT_URL = "https://www.openstreetmap.org/copyright";
 
 export default function ListingScreen({ navigation, route }) {
   const { id } = route.params;

@@ -5,6 +5,11 @@ import ListRow from "../../components/common/ListRow.js";
 import Screen from "../../components/common/Screen.js";
 import ScrollBody from "../../components/common/ScrollBody.js";
 import SettingsGroup from "../../components/settings/SettingsGroup.js";
+import {
+  FORECAST_LICENSE_URL,
+  FORECAST_PROVIDER_URL,
+  OSM_COPYRIGHT_URL,
+} from "../../constants/credits.js";
 import { openLink } from "../../stores/linkActions.js";
 import { palette } from "../../theme/palette.js";
 
@@ -51,7 +56,7 @@ const CREDITS = [
   {
     title: "© OpenStreetMap contributors",
     subtitle: "Place and street data, under the Open Database License",
-    url: "https://www.openstreetmap.org/copyright",
+    url: OSM_COPYRIGHT_URL,
   },
   {
     title: "© Mapbox",
@@ -61,12 +66,12 @@ const CREDITS = [
   {
     title: "Open-Meteo.com",
     subtitle: "Weather data",
-    url: "https://open-meteo.com/",
+    url: FORECAST_PROVIDER_URL,
   },
   {
     title: "CC BY 4.0",
     subtitle: "The license of the weather data",
-    url: "https://creativecommons.org/licenses/by/4.0/",
+    url: FORECAST_LICENSE_URL,
   },
 ];
 

@@ -1,7 +1,7 @@
 // Occupancy of the label rows. Each row is a ring of one-degree cells that hold the label covering them.
 // A label has a `cellIndex`, a `cellRadius`, a `rank` (lower wins) and a `rowIndex` (null while it has no row).
 
-export const CELL_COUNT = 360;
+const CELL_COUNT = 360;
 // An empty cell acts as a label with no row that every other label outranks.
 const EMPTY_CELL = { rank: Infinity, rowIndex: null };
 
