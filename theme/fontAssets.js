@@ -4,7 +4,8 @@ import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
 import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
 import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
 import { Fraunces_600SemiBold } from "@expo-google-fonts/fraunces/600SemiBold";
-import Ionicons from "@expo/vector-icons/Ionicons";
+
+import { Ionicons } from "./iconSet.js";
 
 export const fontAssets = {
   Figtree_400Regular,

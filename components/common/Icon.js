@@ -1,7 +1,6 @@
 // A decorative Ionicon. The control around it carries the accessible label.
 
-import Ionicons from "@expo/vector-icons/Ionicons";
-
+import { Ionicons } from "../../theme/iconSet.js";
 import { palette } from "../../theme/palette.js";
 
 export default function Icon({ name, size = 20, color = palette.text, style }) {

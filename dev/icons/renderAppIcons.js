@@ -1,13 +1,13 @@
 // Redraws the icons in assets/ from Paseo's mark: the sun and the sea through an arch.
-// Run `node dev/renderAppIcons.js` after changing it.
+// Run `node dev/icons/renderAppIcons.js` after changing it.
 
 import path from "node:path";
 
 import sharp from "sharp";
 
-import { palette } from "../theme/palette.js";
-import { CLAY, CREAM, LIGHTINGS } from "./sample/artwork/colors.js";
-import { drawPalm } from "./sample/artwork/scenery.js";
+import { palette } from "../../theme/palette.js";
+import { CLAY, CREAM, LIGHTINGS } from "../sample/artwork/colors.js";
+import { drawPalm } from "../sample/artwork/scenery.js";
 import {
   drawArch,
   drawCircle,
@@ -16,9 +16,9 @@ import {
   joinShapes,
   strokePath,
   transformShapes,
-} from "./sample/artwork/shapes.js";
+} from "../sample/artwork/shapes.js";
 
-const ASSETS_DIRECTORY = path.join(import.meta.dirname, "../assets");
+const ASSETS_DIRECTORY = path.join(import.meta.dirname, "../../assets");
 const { sky, sun, mountain, sea } = LIGHTINGS.morning;
 
 // Both marks are centered on the origin of a canvas of 100 by 100 units.

@@ -1,0 +1,3 @@
+// The dev entry point uses the release settings.
+
+module.exports = require("../babel.config.cjs");
