@@ -1,4 +1,4 @@
-// Provides `{ definition, entry, confirm, scrollToView }` to the fields of an entry form.
+// Provides `{ definition, entry, scrollToView }` to the fields of an entry form.
 
 import { createContext } from "react";
 

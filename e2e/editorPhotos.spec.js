@@ -22,7 +22,7 @@ test.beforeEach(async ({ page, backend, guide }) => {
   await openEditor(page, backend, `/listings/${id}`);
 });
 
-test("the chosen cover is saved first, and a removed photo is not saved", async ({
+test("photos are saved as the editor arranged them", async ({
   page,
   guide,
 }) => {

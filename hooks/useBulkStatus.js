@@ -5,6 +5,7 @@ import { useCallback, useMemo, useState } from "react";
 import { changeStatuses } from "../stores/editorEntries.js";
 import { showSnackbar } from "../stores/snackbarStore.js";
 import { applyRefusals, collectRefusals } from "../utils/editor/refusals.js";
+import { getBulkConfirmation } from "../utils/editor/saveMessages.js";
 import { formatEntryCount } from "../utils/editor/entryText.js";
 
 /** `confirm` comes from `useConfirmation`. The returned `rows` are `shownRows` with the refused ones first. */
@@ -33,8 +34,8 @@ export function useBulkStatus(shownRows, confirm) {
   }, []);
 
   function toggleAll() {
-    const rows = isAllSelected ? [] : shownRows;
-    setSelectedIds(new Set(rows.map((row) => row.entry.id)));
+    const rowsToSelect = isAllSelected ? [] : shownRows;
+    setSelectedIds(new Set(rowsToSelect.map((row) => row.entry.id)));
   }
 
   function reportResult(status, failures) {
@@ -47,6 +48,11 @@ export function useBulkStatus(shownRows, confirm) {
   }
 
   async function changeSelection(status) {
+    const entries = selectedRows.map((row) => row.entry);
+    const confirmation = getBulkConfirmation(entries, status);
+    if (confirmation && !(await confirm(confirmation))) {
+      return;
+    }
     setPendingStatus(status);
     try {
       reportResult(status, await changeStatuses(selectedRows, status));
@@ -54,22 +60,6 @@ export function useBulkStatus(shownRows, confirm) {
       showSnackbar(`Not finished. ${error.message}`);
     }
     setPendingStatus(null);
-  }
-
-  async function archiveSelection() {
-    const publishedCount = selectedRows.filter(
-      (row) => row.entry.status === "published",
-    ).length;
-    const isConfirmed =
-      publishedCount === 0 ||
-      (await confirm({
-        title: `Archive ${formatEntryCount(selectedRows.length)}?`,
-        message: `This takes ${formatEntryCount(publishedCount)} off the guide. You can publish again at any time.`,
-        confirmLabel: "Archive",
-      }));
-    if (isConfirmed) {
-      await changeSelection("archived");
-    }
   }
 
   return {
@@ -81,6 +71,6 @@ export function useBulkStatus(shownRows, confirm) {
     toggleRow,
     toggleAll,
     publishSelection: () => changeSelection("published"),
-    archiveSelection,
+    archiveSelection: () => changeSelection("archived"),
   };
 }

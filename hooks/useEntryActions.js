@@ -65,7 +65,12 @@ export function useEntryActions({
       await action();
     } catch (error) {
       const outcome = actionName === "delete" ? "Not deleted" : "Not saved";
-      setFailureMessage(`${outcome}. ${error.message}`);
+      // This stays on screen after the sign-in that a 401 opens.
+      const reason =
+        error.status === 401
+          ? "Your sign-in had expired. Try again."
+          : error.message;
+      setFailureMessage(`${outcome}. ${reason}`);
     }
     setPendingAction(null);
   }
@@ -85,7 +90,12 @@ export function useEntryActions({
   }
 
   async function saveFields(fields, baseEntry) {
-    const confirmation = getSaveConfirmation(kind, baseEntry, fields);
+    const confirmation = getSaveConfirmation(
+      kind,
+      baseEntry,
+      fields,
+      Date.now(),
+    );
     if (confirmation && !(await confirm(confirmation))) {
       return;
     }

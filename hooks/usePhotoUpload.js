@@ -5,6 +5,9 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { MAX_PHOTO_BYTES } from "../constants/limits.js";
 import { uploadPhoto } from "../services/photoUpload.js";
 
+// The server refused the file itself.
+const PERMANENT_STATUSES = [413, 415, 422];
+
 let uploadQueue = Promise.resolve();
 
 /** Calls `onUploaded(url)` on success. `progress` is 0 to 1. Unmounting cancels the upload. */
@@ -39,5 +42,13 @@ export function usePhotoUpload(asset, onUploaded) {
     setAttemptCount(attemptCount + 1);
   }
 
-  return { progress, error, retryUpload };
+  const isRefused =
+    asset.fileSize > MAX_PHOTO_BYTES ||
+    PERMANENT_STATUSES.includes(error?.status);
+  return {
+    progress,
+    error,
+    canRetry: error !== null && !isRefused,
+    retryUpload,
+  };
 }

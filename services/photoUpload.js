@@ -21,7 +21,7 @@ export async function pickPhotos(selectionLimit) {
     selectionLimit,
   }).catch((cause) => {
     throw new Error(
-      "That file couldn't be opened. Choose a JPEG, PNG, WebP or HEIC photo.",
+      "Nothing was added. Choose only JPEG, PNG, WebP or HEIC photos.",
       { cause },
     );
   });

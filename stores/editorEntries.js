@@ -85,11 +85,19 @@ export async function changeStatuses(rows, status) {
       .filter((row) => row.kind === kind)
       .map((row) => row.entry.id)
       .reverse();
-    for (let start = 0; start < ids.length; start += STATUS_BATCH_SIZE) {
-      const batch = ids.slice(start, start + STATUS_BATCH_SIZE);
-      const { items, failures } = await sendStatusChange(kind, batch, status);
-      await applyWrite(kind, { savedEntries: items });
-      allFailures.push(...failures);
+    const savedEntries = [];
+    try {
+      for (let start = 0; start < ids.length; start += STATUS_BATCH_SIZE) {
+        const batch = ids.slice(start, start + STATUS_BATCH_SIZE);
+        const { items, failures } = await sendStatusChange(kind, batch, status);
+        savedEntries.push(...items);
+        allFailures.push(...failures);
+      }
+    } finally {
+      // The batches before a failed one are stored.
+      if (savedEntries.length > 0) {
+        await applyWrite(kind, { savedEntries });
+      }
     }
   }
   return allFailures;

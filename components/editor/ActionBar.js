@@ -1,7 +1,9 @@
 // The two main actions at the bottom of an editor screen, below the last failure if there is one.
 
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
+import { dismissSnackbar } from "../../stores/snackbarStore.js";
 import { palette } from "../../theme/palette.js";
 import { spacing } from "../../theme/tokens.js";
 import ActionButton from "../common/ActionButton.js";
@@ -13,6 +15,14 @@ export default function ActionBar({
   secondaryProps,
   primaryProps,
 }) {
+  // A snackbar would cover the failure, and iOS does not announce live regions.
+  useEffect(() => {
+    if (failureMessage) {
+      dismissSnackbar();
+      AccessibilityInfo.announceForAccessibility(failureMessage);
+    }
+  }, [failureMessage]);
+
   return (
     <View style={styles.bar}>
       {Boolean(failureMessage) && (

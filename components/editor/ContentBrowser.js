@@ -1,13 +1,13 @@
 // The content list of a signed-in editor, with its header actions and its loading, failed and empty states.
 
 import { useState } from "react";
-import { Platform } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useContentRows } from "../../hooks/useContentRows.js";
-import { palette } from "../../theme/palette.js";
+import { spacing } from "../../theme/tokens.js";
 import ActionButton from "../common/ActionButton.js";
 import FailureView from "../common/FailureView.js";
-import IconButton from "../common/IconButton.js";
+import RefreshButton from "../common/RefreshButton.js";
 import Screen from "../common/Screen.js";
 import ScrollBody from "../common/ScrollBody.js";
 import StatusView from "../common/StatusView.js";
@@ -67,19 +67,11 @@ export default function ContentBrowser({ title, onOpen }) {
       title={title}
       trailing={
         <>
-          {/* Browsers have no pull-to-refresh. */}
-          {Platform.OS === "web" && (
-            <IconButton
-              label="Refresh"
-              icon="refresh"
-              color={palette.accent}
-              isDisabled={isRefreshing}
-              onPress={refreshRows}
-            />
-          )}
+          <RefreshButton isDisabled={isRefreshing} onPress={refreshRows} />
           <ActionButton
             label="New"
             icon="add"
+            style={styles.newButton}
             onPress={() => setIsNewSheetVisible(true)}
           />
         </>
@@ -94,3 +86,7 @@ export default function ContentBrowser({ title, onOpen }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  newButton: { gap: spacing.xs, paddingLeft: spacing.sm },
+});

@@ -19,6 +19,16 @@ import ContentSummary from "./ContentSummary.js";
 
 const NO_FILTERS = { query: "", kind: null, status: null };
 
+function getEmptyProps({ query, status }) {
+  return status === "draft" && query === ""
+    ? { icon: "checkmark-done", title: "No drafts left" }
+    : {
+        icon: "search",
+        title: "Nothing matches",
+        message: "Try another name, type or status.",
+      };
+}
+
 /** `error` is a failed refresh, which leaves `rows` as they were. */
 export default function ContentList({
   rows,
@@ -98,9 +108,7 @@ export default function ContentList({
         }
         ListEmptyComponent={
           <StatusView
-            icon="search"
-            title="Nothing matches"
-            message="Try another name, type or status."
+            {...getEmptyProps(appliedFilters)}
             action={{ label: "Clear filters", onPress: clearFilters }}
           />
         }

@@ -12,6 +12,7 @@ import {
   getVisibilityHint,
 } from "../../utils/editor/contentRows.js";
 import { getRowSubtitle } from "../../utils/editor/entryText.js";
+import { getPinWarning } from "../../utils/editor/pinWarnings.js";
 import { getListingIcon } from "../../utils/listingIcon.js";
 import { getCardPhotoUrl } from "../../utils/photoUrls.js";
 import { formatCount } from "../../utils/text.js";
@@ -34,8 +35,9 @@ function getPhotoProps({ kind, entry }) {
 
 function ContentRow({ row, isSelected, onToggle, onOpen }) {
   const today = useClockStore((state) => state.cityDate);
-  const hint = useClockStore(({ nowMs, cityDate }) =>
-    getVisibilityHint(row, nowMs, cityDate),
+  const hint = useClockStore(
+    ({ nowMs, cityDate }) =>
+      getVisibilityHint(row, nowMs, cityDate) ?? getPinWarning(row),
   );
   const title = getEntryTitle(row.kind, row.entry);
   const { redemptionCount } = row.entry;

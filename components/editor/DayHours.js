@@ -1,10 +1,11 @@
-// The opening spans of one weekday. A day without spans is closed.
+// The opening spans of one weekday. A day without spans is closed. Leaving an input shows how its text was parsed.
 
 import { StyleSheet, View } from "react-native";
 
 import { palette } from "../../theme/palette.js";
 import { spacing } from "../../theme/tokens.js";
 import { MAX_SPANS_PER_DAY } from "../../utils/contentFieldSchemas.js";
+import { parseSpans, resolveSpans } from "../../utils/editor/typedHours.js";
 import IconButton from "../common/IconButton.js";
 import TextButton from "../common/TextButton.js";
 import Typography from "../common/Typography.js";
@@ -19,6 +20,7 @@ export default function DayHours({
   onAddSpan,
   onCopyToAllDays,
 }) {
+  const parsedSpans = parseSpans(spans);
   const replaceSpan = (spanIndex, newSpan) =>
     onChange(
       spans.map((span, index) => (index === spanIndex ? newSpan : span)),
@@ -54,7 +56,9 @@ export default function DayHours({
           key={spanIndex}
           label={spanIndex === 0 ? dayName : `${dayName} (${spanIndex + 1})`}
           span={span}
+          parsedSpan={parsedSpans[spanIndex]}
           showsErrors={showsErrors}
+          onBlur={() => onChange(resolveSpans(spans))}
           onChange={(newSpan) => replaceSpan(spanIndex, newSpan)}
           onRemove={() => removeSpan(spanIndex)}
         />

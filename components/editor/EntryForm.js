@@ -15,7 +15,7 @@ import { spacing } from "../../theme/tokens.js";
 import ConfirmSheet from "../common/ConfirmSheet.js";
 import ScrollBody from "../common/ScrollBody.js";
 import ActionBar from "./ActionBar.js";
-import ConflictSheet from "./ConflictSheet.js";
+import ChoiceSheet from "./ChoiceSheet.js";
 import EntryStatus from "./EntryStatus.js";
 import RemovalActions from "./RemovalActions.js";
 
@@ -60,7 +60,7 @@ export default function EntryForm({ definition, initialEntry, children }) {
         >
           {storedEntry && <EntryStatus entry={storedEntry} />}
           <EntryFormContext
-            value={{ definition, entry: storedEntry, confirm, scrollToView }}
+            value={{ definition, entry: storedEntry, scrollToView }}
           >
             {children}
           </EntryFormContext>
@@ -83,10 +83,15 @@ export default function EntryForm({ definition, initialEntry, children }) {
         primaryProps={{ label: publishLabel, ...getSaveProps("published") }}
       />
       <ConfirmSheet {...sheetProps} />
-      <ConflictSheet
+      <ChoiceSheet
+        title="There's a newer version"
         message={actions.conflictMessage}
-        onKeepLocal={actions.keepLocalEdits}
-        onLoadRemote={actions.loadRemoteVersion}
+        hint="“Keep mine” saves the fields you changed on top of that version. “Load theirs” discards your changes."
+        primaryProps={{ label: "Keep mine", onPress: actions.keepLocalEdits }}
+        secondaryProps={{
+          label: "Load theirs",
+          onPress: actions.loadRemoteVersion,
+        }}
         onClose={actions.dismissConflict}
       />
     </FormProvider>

@@ -4,15 +4,13 @@ import { useFormContext } from "react-hook-form";
 
 import { CITY_NAME } from "../../constants/city.js";
 import { useSetFormValues } from "../../hooks/useFormField.js";
-import { formatPin } from "../../utils/editor/typedPin.js";
-import { hasCoordinates } from "../../utils/geo.js";
 import FormSection from "./FormSection.js";
 import FormTextField from "./FormTextField.js";
 import InstantField from "./InstantField.js";
-import ListingPicker from "./ListingPicker.js";
 import PhotosField from "./PhotosField.js";
 import PinField from "./PinField.js";
 import SubcategoryField from "./SubcategoryField.js";
+import VenueField from "./VenueField.js";
 
 export default function EventFields() {
   const { getValues } = useFormContext();
@@ -23,12 +21,6 @@ export default function EventFields() {
     const endsAt = getValues("endsAt");
     if (endsAt.date === null || endsAt.date === previousDate) {
       setFormValues({ endsAt: { ...endsAt, date } });
-    }
-  }
-
-  function handleVenueSelect(venue) {
-    if (hasCoordinates(venue)) {
-      setFormValues(formatPin(venue));
     }
   }
 
@@ -43,7 +35,10 @@ export default function EventFields() {
           hint="Optional, like “Free” or “$15”."
         />
       </FormSection>
-      <FormSection title="When" hint={`In ${CITY_NAME} time.`}>
+      <FormSection
+        title="When"
+        hint={`In ${CITY_NAME} time. An event that runs past midnight ends on the next date.`}
+      >
         <InstantField name="startsAt" onDateChange={handleStartDateChange} />
         <InstantField name="endsAt" />
       </FormSection>
@@ -51,11 +46,7 @@ export default function EventFields() {
         title="Where"
         hint="Choose a venue from the guide, or just place the pin."
       >
-        <ListingPicker
-          name="venueListingId"
-          hiddenMessage="This listing isn't published, so visitors see the event without a link to it."
-          onSelect={handleVenueSelect}
-        />
+        <VenueField />
         <PinField />
       </FormSection>
       <PhotosField />

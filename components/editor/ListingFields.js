@@ -1,10 +1,12 @@
 // The fields of a listing.
 
-import { useWatch } from "react-hook-form";
+import { useState } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
 
 import { CATEGORIES, CATEGORY_KEYS } from "../../constants/categories.js";
 import { CITY_NAME } from "../../constants/city.js";
 import { PRICE_LEVELS } from "../../constants/content.js";
+import { useSetFormValues } from "../../hooks/useFormField.js";
 import { tones } from "../../theme/palette.js";
 import { formatPriceLevel } from "../../utils/units.js";
 import AmenitiesField from "./AmenitiesField.js";
@@ -12,6 +14,7 @@ import ChoiceField from "./ChoiceField.js";
 import FormSection from "./FormSection.js";
 import FormTextField from "./FormTextField.js";
 import HoursField from "./HoursField.js";
+import ListingNameField from "./ListingNameField.js";
 import PhotosField from "./PhotosField.js";
 import PinField from "./PinField.js";
 import SubcategoryField from "./SubcategoryField.js";
@@ -29,10 +32,25 @@ const PRICE_OPTIONS = [
 
 export default function ListingFields() {
   const category = useWatch({ name: "category" });
+  const { getValues } = useFormContext();
+  const setFormValues = useSetFormValues();
+  const [lookedUpAddress, setLookedUpAddress] = useState("");
+
+  // A looked-up address fills the field, but never replaces typed text.
+  function handlePlaceSelect({ kind, label }) {
+    if (
+      kind === "address" &&
+      ["", lookedUpAddress].includes(getValues("address"))
+    ) {
+      setLookedUpAddress(label);
+      setFormValues({ address: label });
+    }
+  }
+
   return (
     <>
       <FormSection>
-        <FormTextField name="name" autoCapitalize="words" />
+        <ListingNameField />
         <ChoiceField name="category" options={CATEGORY_OPTIONS} />
         <SubcategoryField kind="listings" category={category} />
       </FormSection>
@@ -40,7 +58,11 @@ export default function ListingFields() {
         title="Location"
         hint="Find the place, or paste its openstreetmap.org link, and an import fills in what it can."
       >
-        <PinField category={category} canImport />
+        <PinField
+          category={category}
+          canImport
+          onPlaceSelect={handlePlaceSelect}
+        />
         <FormTextField name="address" autoCapitalize="words" />
       </FormSection>
       <PhotosField />

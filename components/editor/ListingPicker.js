@@ -40,7 +40,7 @@ function getRowProps(listing) {
 
 /**
  * `recentCount` last edited listings are offered before anything is typed. `hiddenMessage` appears
- * when the chosen listing is not published. `onSelect(listing)` is optional.
+ * when the chosen listing is not published. The optional `onSelect` receives the listing, or null.
  */
 export default function ListingPicker({
   name,
@@ -61,7 +61,7 @@ export default function ListingPicker({
   function handleSelect(listing) {
     Keyboard.dismiss();
     setQuery("");
-    onChange(listing.id);
+    onChange(listing?.id ?? null);
     onSelect?.(listing);
   }
 
@@ -78,7 +78,7 @@ export default function ListingPicker({
       <TextButton
         label="Change"
         aria-label={`Change ${label.toLowerCase()}`}
-        onPress={() => onChange(null)}
+        onPress={() => handleSelect(null)}
       />
     );
     return (

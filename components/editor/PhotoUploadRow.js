@@ -14,7 +14,10 @@ import Typography from "../common/Typography.js";
 import UploadProgress from "./UploadProgress.js";
 
 export default function PhotoUploadRow({ asset, onUploaded, onRemove }) {
-  const { progress, error, retryUpload } = usePhotoUpload(asset, onUploaded);
+  const { progress, error, canRetry, retryUpload } = usePhotoUpload(
+    asset,
+    onUploaded,
+  );
   const name = asset.fileName ?? "New photo";
   return (
     <Card style={styles.row}>
@@ -30,17 +33,17 @@ export default function PhotoUploadRow({ asset, onUploaded, onRemove }) {
           {name}
         </Typography>
         {error ? (
-          <>
-            <FieldError message={error.message} />
-            <TextButton
-              label="Retry"
-              aria-label={`Retry ${name}`}
-              icon="refresh"
-              onPress={retryUpload}
-            />
-          </>
+          <FieldError message={error.message} />
         ) : (
           <UploadProgress name={name} progress={progress} />
+        )}
+        {canRetry && (
+          <TextButton
+            label="Retry"
+            aria-label={`Retry ${name}`}
+            icon="refresh"
+            onPress={retryUpload}
+          />
         )}
       </View>
       <IconButton

@@ -2,28 +2,25 @@
 
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform } from "react-native";
 
 import { CITY_CENTER, CITY_NAME } from "../../constants/city.js";
 import { STREET_ZOOM } from "../../constants/mapLayers.js";
 import { useSetFormValues } from "../../hooks/useFormField.js";
-import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens.js";
 import {
   formatPin,
   isExactPlace,
   parsePin,
+  splitPastedPin,
 } from "../../utils/editor/typedPin.js";
 import { isInsideCity } from "../../utils/geo.js";
 import Banner from "../common/Banner.js";
-import TextButton from "../common/TextButton.js";
-import PinMap from "../map/PinMap.js";
 import FieldFrame from "./FieldFrame.js";
 import FieldRow from "./FieldRow.js";
 import FormTextField from "./FormTextField.js";
-import Hint from "./Hint.js";
+import PinMapPicker from "./PinMapPicker.js";
 import PlaceLookup from "./PlaceLookup.js";
 
-const MAP_HEIGHT = 240;
 const PIN_ZOOM = 16.5;
 // On iOS, in the app or a browser, the numeric keypad has no minus sign.
 const COORDINATE_KEYBOARD = Platform.select({
@@ -31,11 +28,16 @@ const COORDINATE_KEYBOARD = Platform.select({
   android: "numeric",
 });
 
-/** `category` colors the pin. `canImport` adds "Import from open map data" to the lookup. */
-export default function PinField({ category, canImport = false }) {
+/** `category` colors the pin. `canImport` adds "Import from open map data" to the lookup. `onPlaceSelect(place)` is optional. */
+export default function PinField({
+  category,
+  canImport = false,
+  onPlaceSelect,
+}) {
   const setFormValues = useSetFormValues();
   const [lat, lng] = useWatch({ name: ["lat", "lng"] });
   const pin = parsePin({ lat, lng });
+  const [isMapActive, setIsMapActive] = useState(false);
   const [camera, setCamera] = useState({
     center: CITY_CENTER,
     zoom: STREET_ZOOM,
@@ -59,34 +61,31 @@ export default function PinField({ category, canImport = false }) {
     if (isExact) {
       setFormValues(formatPin(place));
     }
+    setIsMapActive(!isExact);
+    onPlaceSelect?.(place);
   }
+
+  const getCoordinateProps = (name, previousText) => ({
+    name,
+    keyboardType: COORDINATE_KEYBOARD,
+    onChangeText: (text) =>
+      setFormValues(splitPastedPin(text, previousText) ?? { [name]: text }),
+  });
 
   return (
     <FieldFrame>
       <PlaceLookup canImport={canImport} onSelect={handlePlaceSelect} />
-      <View>
-        <PinMap
-          label="Map for placing the pin"
-          pin={pin && { ...pin, category }}
-          height={MAP_HEIGHT}
-          onPick={handleMapPick}
-          {...camera}
-        />
-        <View style={styles.caption}>
-          <Hint style={styles.hint}>
-            Tap the map to {pin ? "move" : "place"} the pin.
-          </Hint>
-          {pin && (
-            <TextButton
-              label="Remove pin"
-              onPress={() => setFormValues({ lat: "", lng: "" })}
-            />
-          )}
-        </View>
-      </View>
+      <PinMapPicker
+        pin={pin && { ...pin, category }}
+        isActive={isMapActive}
+        onActiveChange={setIsMapActive}
+        onPick={handleMapPick}
+        onRemove={() => setFormValues({ lat: "", lng: "" })}
+        {...camera}
+      />
       <FieldRow>
-        <FormTextField name="lat" keyboardType={COORDINATE_KEYBOARD} />
-        <FormTextField name="lng" keyboardType={COORDINATE_KEYBOARD} />
+        <FormTextField {...getCoordinateProps("lat", lat)} />
+        <FormTextField {...getCoordinateProps("lng", lng)} />
       </FieldRow>
       {pin && !isInsideCity(pin) && (
         <Banner
@@ -97,14 +96,3 @@ export default function PinField({ category, canImport = false }) {
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  caption: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    marginBottom: -spacing.sm,
-  },
-  hint: { flex: 1 },
-});

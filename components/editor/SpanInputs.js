@@ -1,29 +1,27 @@
-// The typed opening and closing time of one span. Leaving an input shows how its text was read.
+// The typed opening and closing time of one span.
 
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { palette } from "../../theme/palette.js";
 import { fonts, MIN_TOUCH_SIZE, radii, spacing } from "../../theme/tokens.js";
-import {
-  describeSpan,
-  parseSpan,
-  resolveSpan,
-} from "../../utils/editor/typedHours.js";
+import { describeSpan } from "../../utils/editor/typedHours.js";
 import IconButton from "../common/IconButton.js";
 import Hint from "./Hint.js";
 
+/** `parsedSpan` is `span` as `parseSpans` returns it. */
 export default function SpanInputs({
   label,
   span,
+  parsedSpan,
   showsErrors,
   onChange,
+  onBlur,
   onRemove,
 }) {
-  const times = parseSpan(span);
-  const caption = describeSpan(span);
+  const caption = describeSpan(parsedSpan);
 
   function renderInput(key, placeholder) {
-    const isInvalid = showsErrors && times[key] === null;
+    const isInvalid = showsErrors && parsedSpan[key] === null;
     return (
       <TextInput
         aria-label={`${label} ${placeholder.toLowerCase()}`}
@@ -37,7 +35,7 @@ export default function SpanInputs({
         maxFontSizeMultiplier={1.4}
         style={[styles.input, isInvalid && styles.invalid]}
         onChangeText={(text) => onChange({ ...span, [key]: text })}
-        onBlur={() => onChange(resolveSpan(span))}
+        onBlur={onBlur}
       />
     );
   }

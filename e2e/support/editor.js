@@ -32,7 +32,7 @@ export function locateContentRow(page, title) {
   return page.getByRole("button", { name: new RegExp(`^${title}`) });
 }
 
-/** Presses the button `name`, and waits until the form has given way to the content list. */
+/** Presses the button `name`, and waits until the content list is visible. */
 export async function finishForm(page, name) {
   await pressButton(page, name);
   await expect(page.getByRole("heading", { name: "Content" })).toBeVisible();

@@ -24,6 +24,12 @@ export function getEntryTitle(kind, entry) {
     : (entry.name ?? entry.title);
 }
 
+/** Ignores case and accents. */
+export function findEntryByName(entries, name) {
+  const foldedName = foldText(name);
+  return entries.find((entry) => getFoldedName(entry) === foldedName);
+}
+
 /**
  * Returns one `{ kind, entry, listing, searchText }` per entry, last edited first, then by name.
  * `listing` is the listing of a deal or the venue of an event.
@@ -59,19 +65,23 @@ export function filterContentRows(rows, { kind, status, query = "" }) {
   );
 }
 
-/** Returns why visitors do not see a published entry, or null. `cityDate` is the city's date at `nowMs`. */
+/** `entry` must be valid to publish. `cityDate` is the city's date at `nowMs`. */
+export function hasEntryEnded(kind, entry, nowMs, cityDate) {
+  return kind === "events"
+    ? hasEventEnded(entry, nowMs)
+    : kind === "deals" && entry.validTo < cityDate;
+}
+
+/** Returns why visitors do not see a published entry, or null. */
 export function getVisibilityHint({ kind, entry, listing }, nowMs, cityDate) {
   if (entry.status !== "published") {
     return null;
   }
-  if (kind === "events") {
-    return hasEventEnded(entry, nowMs) ? "Not showing: ended" : null;
+  if (hasEntryEnded(kind, entry, nowMs, cityDate)) {
+    return "Not showing: ended";
   }
   if (kind !== "deals") {
     return null;
-  }
-  if (entry.validTo < cityDate) {
-    return "Not showing: ended";
   }
   if (listing && listing.status !== "published") {
     return "Not showing: listing hidden";

@@ -6,7 +6,8 @@ import {
   buildWeek,
   findHoursError,
   formatSpan,
-  parseSpan,
+  parseSpans,
+  sortSpans,
 } from "./typedHours.js";
 
 const TIME_FORMAT = "HH:mm";
@@ -52,7 +53,7 @@ export const HOURS_CODEC = {
   toValue: (hours) =>
     hours ? buildWeek((weekday) => hours[weekday].map(formatSpan)) : null,
   toInput: (week) =>
-    week && buildWeek((weekday) => week[weekday].map(parseSpan)),
+    week && buildWeek((weekday) => sortSpans(parseSpans(week[weekday]))),
   findError: (week) => week && findHoursError(week),
 };
 

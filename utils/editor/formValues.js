@@ -66,24 +66,3 @@ export function mergeFormValues({ baseValues, localValues, remoteValues }) {
   const editedNames = listChangedFields(baseValues, localValues);
   return { ...remoteValues, ...pickValues(localValues, editedNames) };
 }
-
-/**
- * Splits the fields that an imported `place` provides into `additions`, which are blank in `values`,
- * and `replacements`, which would overwrite them. Both are partial form values.
- */
-export function planImport(definition, values, place) {
-  const blankValues = toFormValues(definition, null);
-  const importedValues = toFormValues(definition, place);
-  const providedNames = listChangedFields(blankValues, importedValues);
-  const filledNames = listChangedFields(blankValues, values);
-  const plan = { additions: {}, replacements: {} };
-  for (const name of listChangedFields(importedValues, values)) {
-    if (providedNames.includes(name)) {
-      const target = filledNames.includes(name)
-        ? plan.replacements
-        : plan.additions;
-      target[name] = importedValues[name];
-    }
-  }
-  return plan;
-}

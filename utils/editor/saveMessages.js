@@ -2,13 +2,16 @@
 
 import { CITY_NAME } from "../../constants/city.js";
 import { EDITOR_KINDS } from "../../constants/editor.js";
-import { hasCoordinates, isInsideCity } from "../geo.js";
+import { getCityDate } from "../cityTime.js";
 import { capitalizeFirst } from "../text.js";
+import { hasEntryEnded } from "./contentRows.js";
+import { formatEntryCount } from "./entryText.js";
 import {
   describeFields,
   listChangedFields,
   toFormValues,
 } from "./formValues.js";
+import { isOutsideCity } from "./pinWarnings.js";
 
 const STATUS_RESULTS = {
   draft: "saved as a draft",
@@ -17,8 +20,10 @@ const STATUS_RESULTS = {
 };
 
 /** Returns the ConfirmSheet props for saving `fields` over `storedEntry` (null if new), or null if no confirmation is needed. */
-export function getSaveConfirmation(kind, storedEntry, fields) {
+export function getSaveConfirmation(kind, storedEntry, fields, nowMs) {
   const { noun } = EDITOR_KINDS[kind];
+  const hasEnded = (entry) =>
+    hasEntryEnded(kind, entry, nowMs, getCityDate(nowMs));
   const wasPublished = storedEntry?.status === "published";
   if (wasPublished && fields.status !== "published") {
     const subject = kind === "listings" ? "listing or its deals" : noun;
@@ -28,16 +33,52 @@ export function getSaveConfirmation(kind, storedEntry, fields) {
       confirmLabel: fields.status === "draft" ? "Save as draft" : "Archive it",
     };
   }
+  if (fields.status !== "published") {
+    return null;
+  }
+
+  const hadEnded = wasPublished && hasEnded(storedEntry);
+  if (hasEnded(fields) && !hadEnded) {
+    return {
+      title: `This ${noun} has already ended`,
+      message: "Visitors won't see it. Check its dates, and the year.",
+      confirmLabel: "Publish anyway",
+    };
+  }
 
   const isPinPublished =
     wasPublished &&
     storedEntry.lat === fields.lat &&
     storedEntry.lng === fields.lng;
-  const isPinOutside = hasCoordinates(fields) && !isInsideCity(fields);
-  if (fields.status === "published" && isPinOutside && !isPinPublished) {
+  if (isOutsideCity(fields) && !isPinPublished) {
     return {
       title: `Publish outside ${CITY_NAME}?`,
       message: `Visitors will see this ${noun} where its pin is, away from the rest of the guide.`,
+      confirmLabel: "Publish anyway",
+    };
+  }
+  return null;
+}
+
+/** Like `getSaveConfirmation`, for setting `status` on several `entries`. */
+export function getBulkConfirmation(entries, status) {
+  const publishedCount = entries.filter(
+    (entry) => entry.status === "published",
+  ).length;
+  if (status === "archived" && publishedCount > 0) {
+    return {
+      title: `Archive ${formatEntryCount(entries.length)}?`,
+      message: `This takes ${formatEntryCount(publishedCount)} off the guide. You can publish again at any time.`,
+      confirmLabel: "Archive",
+    };
+  }
+  const outsideCount = entries.filter(
+    (entry) => entry.status !== "published" && isOutsideCity(entry),
+  ).length;
+  if (status === "published" && outsideCount > 0) {
+    return {
+      title: `Publish outside ${CITY_NAME}?`,
+      message: `Your selection includes ${formatEntryCount(outsideCount)} with a pin outside the city, marked in the list.`,
       confirmLabel: "Publish anyway",
     };
   }

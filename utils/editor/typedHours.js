@@ -6,6 +6,8 @@ import { parseMinuteOfDay } from "../hours.js";
 import { parseTimeOfDay } from "../typedValues.js";
 
 const HALF_DAY_MINUTES = 12 * 60;
+// A bare opening hour before this one means PM: "5" to "10" is an evening.
+const EARLIEST_MORNING_MINUTE = 6 * 60;
 // An hour from 1 to 12 with neither a leading zero nor AM or PM.
 const AMBIGUOUS_TIME_PATTERN = /^([1-9]|1[0-2])([:.]?\d\d)?$/;
 
@@ -26,47 +28,82 @@ export function formatSpan({ open, close }) {
   return { open: formatTypedTime(open), close: formatTypedTime(close) };
 }
 
-/** Like `formatSpan`, but an ambiguous `close` is its first occurrence after `open`: "9" to "5" ends at 5 PM. */
-export function resolveSpan({ open, close }) {
-  const openTime = parseTimeOfDay(open);
-  const closeTime = parseTimeOfDay(close);
-  if (!openTime || !closeTime || !AMBIGUOUS_TIME_PATTERN.test(close.trim())) {
-    return formatSpan({ open, close });
+/** Returns `text` as minutes after midnight, or null. An ambiguous time is its first occurrence from `earliestMinute`. */
+function resolveMinute(text, earliestMinute) {
+  const time = parseTimeOfDay(text);
+  if (!time || !AMBIGUOUS_TIME_PATTERN.test(text.trim())) {
+    return time && parseMinuteOfDay(time);
   }
-  let closeMinute = parseMinuteOfDay(closeTime) % HALF_DAY_MINUTES;
-  while (closeMinute <= parseMinuteOfDay(openTime)) {
-    closeMinute += HALF_DAY_MINUTES;
+  let minute = parseMinuteOfDay(time) % HALF_DAY_MINUTES;
+  while (minute < earliestMinute) {
+    minute += HALF_DAY_MINUTES;
   }
-  return { open: formatTypedTime(open), close: formatMinuteOfDay(closeMinute) };
+  return minute;
 }
 
-/** Returns `span` as "HH:MM" times. An unparsable time is null; closing at midnight is "24:00". */
-export function parseSpan(span) {
-  const { open, close } = resolveSpan(span);
-  const closeTime = parseTimeOfDay(close);
-  return {
-    open: parseTimeOfDay(open),
-    close: closeTime === "00:00" ? "24:00" : closeTime,
-  };
+/** Like `formatSpan` for one day's `spans`, but an ambiguous time follows the time before it: "9" to "5" ends at 5 PM. */
+export function resolveSpans(spans) {
+  let earliestOpenMinute = EARLIEST_MORNING_MINUTE;
+  return spans.map(({ open, close }) => {
+    const openMinute = resolveMinute(open, earliestOpenMinute);
+    if (openMinute === null) {
+      return { open, close };
+    }
+    const closeMinute = resolveMinute(close, openMinute + 1);
+    earliestOpenMinute = closeMinute ?? openMinute;
+    return {
+      open: formatMinuteOfDay(openMinute),
+      close: closeMinute === null ? close : formatMinuteOfDay(closeMinute),
+    };
+  });
 }
 
-/** Returns a caption for a span that is not a plain same-day range, otherwise null. */
-export function describeSpan(span) {
-  const { open, close } = parseSpan(span);
+/** Returns `spans` as "HH:MM" times. An unparsable time is null; closing at midnight is "24:00". */
+export function parseSpans(spans) {
+  return resolveSpans(spans).map(({ open, close }) => {
+    const closeTime = parseTimeOfDay(close);
+    return {
+      open: parseTimeOfDay(open),
+      close: closeTime === "00:00" ? "24:00" : closeTime,
+    };
+  });
+}
+
+export function sortSpans(parsedSpans) {
+  return [...parsedSpans].sort((first, second) =>
+    first.open < second.open ? -1 : 1,
+  );
+}
+
+/** Returns a caption for a parsed span that is not a plain same-day range, otherwise null. */
+export function describeSpan({ open, close }) {
   if (open === "00:00" && close === "24:00") {
     return "Open all day";
   }
   return open && close && close <= open ? "Closes the next day" : null;
 }
 
-/** Returns a message that names the first weekday with an unparsable time, or null. */
+function hasOverlap(parsedSpans) {
+  const sortedSpans = sortSpans(parsedSpans);
+  return sortedSpans.slice(0, -1).some(({ open, close }, index) => {
+    const isOvernight = close <= open;
+    return isOvernight || close > sortedSpans[index + 1].open;
+  });
+}
+
+/** Returns a message that names the first weekday with an unparsable time or overlapping spans, or null. */
 export function findHoursError(week) {
-  const weekdayIndex = WEEKDAY_KEYS.findIndex((key) =>
-    week[key].map(parseSpan).some(({ open, close }) => !open || !close),
-  );
-  return weekdayIndex >= 0
-    ? `Enter ${WEEKDAY_NAMES[weekdayIndex]}'s times like 9am or 17:30.`
-    : null;
+  for (const [weekdayIndex, weekday] of WEEKDAY_KEYS.entries()) {
+    const dayName = WEEKDAY_NAMES[weekdayIndex];
+    const parsedSpans = parseSpans(week[weekday]);
+    if (parsedSpans.some(({ open, close }) => !open || !close)) {
+      return `Enter ${dayName}'s times like 9am or 17:30.`;
+    }
+    if (hasOverlap(parsedSpans)) {
+      return `${dayName}'s hours overlap. Check AM and PM.`;
+    }
+  }
+  return null;
 }
 
 /** A closed `weekday` takes the spans of the last open day before it; an open one gets a blank span. */
