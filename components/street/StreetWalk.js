@@ -26,6 +26,7 @@ import StreetStatus from "./StreetStatus.js";
 import StreetViewer from "./StreetViewer.js";
 
 const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.md;
+const NOTICE_HEIGHT = MIN_TOUCH_SIZE + spacing.sm;
 
 export default function StreetWalk({ listing, firstSet, onOpenListing }) {
   const walk = useStreetWalk(firstSet);
@@ -76,7 +77,10 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
               }),
               arrows,
               insets: {
-                top: insets.top + HEADER_HEIGHT,
+                top:
+                  insets.top +
+                  HEADER_HEIGHT +
+                  (walk.isOffline ? NOTICE_HEIGHT : 0),
                 bottom: INSET_SIZE + spacing.md,
               },
             }}

@@ -19,6 +19,7 @@ import { listMarkedPlaces } from "../../../utils/streetWalk.js";
 import { capitalizeFirst } from "../../../utils/text.js";
 import Banner from "../../common/Banner.js";
 import Pill from "../../common/Pill.js";
+import FieldFrame from "../../editor/FieldFrame.js";
 import FormSection from "../../editor/FormSection.js";
 import FormTextField from "../../editor/FormTextField.js";
 import PillGroup from "../../editor/PillGroup.js";
@@ -61,25 +62,27 @@ export default function HeadingField() {
           lineOffsetRef.current = cone.offsetDegrees;
         }}
       />
-      <PillGroup role="group" aria-label="The line points to">
-        {[...listingReferences, ...CARDINAL_REFERENCES].map(
-          ({ id, name, bearing }) => (
-            <Pill
-              key={id}
-              label={name}
-              aria-label={`The line points to ${name}`}
-              style={styles.reference}
-              onPress={() =>
-                setFormValues({
-                  heading: String(
-                    roundHeading(bearing - lineOffsetRef.current),
-                  ),
-                })
-              }
-            />
-          ),
-        )}
-      </PillGroup>
+      <FieldFrame label="The line points to">
+        <PillGroup>
+          {[...listingReferences, ...CARDINAL_REFERENCES].map(
+            ({ id, name, bearing }) => (
+              <Pill
+                key={id}
+                label={name}
+                aria-label={`The line points to ${name}`}
+                style={styles.reference}
+                onPress={() =>
+                  setFormValues({
+                    heading: String(
+                      roundHeading(bearing - lineOffsetRef.current),
+                    ),
+                  })
+                }
+              />
+            ),
+          )}
+        </PillGroup>
+      </FieldFrame>
       <FormTextField
         name="heading"
         inputMode="decimal"
