@@ -38,7 +38,7 @@ export default function Screen({ title, trailing, children }) {
               </Typography>
             )}
           </View>
-          {trailing}
+          <View style={styles.trailing}>{trailing}</View>
         </View>
         {children}
       </View>
@@ -52,12 +52,20 @@ const styles = StyleSheet.create({
   header: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: spacing.xs,
     marginHorizontal: spacing.lg,
     marginTop: spacing.md,
     marginBottom: spacing.xs,
   },
+  trailing: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    marginLeft: "auto",
+  },
   back: { marginLeft: -spacing.md },
-  title: { flex: 1 },
+  // With large text the trailing controls wrap below, so that no word of the title breaks.
+  title: { flexGrow: 1, maxWidth: "85%" },
 });

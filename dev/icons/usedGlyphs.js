@@ -4,6 +4,8 @@ import { readdirSync, readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 
+import { SUBCATEGORY_ICONS } from "../../constants/subcategoryIcons.js";
+
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
 
 const SOURCE_DIRECTORIES = [
@@ -29,17 +31,16 @@ function readStringLiterals(directory) {
     );
 }
 
-/** Returns the code point of every icon whose name is a string literal, and of its outline variant. */
+/** Returns the code point of every icon that a string literal or a subcategory names, and of its outline variant. */
 export function findUsedGlyphs() {
-  const literals = new Set(
-    SOURCE_DIRECTORIES.flatMap((directory) =>
-      readStringLiterals(path.join(ROOT_DIRECTORY, directory)),
-    ),
+  const literals = SOURCE_DIRECTORIES.flatMap((directory) =>
+    readStringLiterals(path.join(ROOT_DIRECTORY, directory)),
   );
+  const usedNames = new Set([...literals, ...SUBCATEGORY_ICONS.values()]);
   return Object.fromEntries(
     Object.entries(allGlyphs).filter(
       ([name]) =>
-        literals.has(name) || literals.has(name.replace(/-outline$/, "")),
+        usedNames.has(name) || usedNames.has(name.replace(/-outline$/, "")),
     ),
   );
 }
