@@ -68,6 +68,16 @@ describe("content rows", () => {
     expect(listTitles({ query: " PINON caf" })).to.deep.equal(["Café Piñon"]);
   });
 
+  it("finds a street image by the name of the nearest listing", () => {
+    const point = { lat: 34.42, lng: -119.7 };
+    const rows = buildContentRows({
+      listings: [buildEntry("cafe", { name: "Marea", ...point })],
+      "street-images": [buildEntry("image", point)],
+    });
+    const filters = { kind: "street-images", query: "marea" };
+    expect(filterContentRows(rows, filters)).to.have.length(1);
+  });
+
   it("finds a deal by the name of its listing", () => {
     expect(listTitles({ query: "rosies pie" })).to.deep.equal(["Free pie"]);
   });

@@ -1,6 +1,7 @@
 // Builds and filters the rows of the editor's content list.
 
 import { memoizeByIdentity } from "../memoize.js";
+import { createNearestListingFinder } from "../nearestListing.js";
 import { describeStreetImage } from "../streetImageText.js";
 import { foldText } from "../text.js";
 import { hasEventEnded } from "../visibility.js";
@@ -8,6 +9,10 @@ import { hasEventEnded } from "../visibility.js";
 // A street image has no name, so it is found by its credit.
 const getFoldedName = memoizeByIdentity((entry) =>
   foldText(entry.name ?? entry.title ?? entry.credit ?? ""),
+);
+
+const getNearestListingFinder = memoizeByIdentity((listings) =>
+  memoizeByIdentity(createNearestListingFinder(listings)),
 );
 
 // Compares code units: ISO instants sort that way, and a collator is too slow on Hermes for thousands of rows.
@@ -31,20 +36,23 @@ export function findEntryByName(entries, name) {
 }
 
 /**
- * Returns one `{ kind, entry, listing, searchText }` per entry, last edited first, then by name.
+ * Returns one `{ kind, entry, listing, searchText, findNearestListing }` per entry, last edited first, then by name.
  * `listing` is the listing of a deal or the venue of an event.
+ * `findNearestListing(entry)` locates a street image on demand, because locating all of them is slow.
  */
 export function buildContentRows(entriesByKind) {
   const listingsById = new Map(
     entriesByKind.listings.map((listing) => [listing.id, listing]),
   );
+  const findNearestListing = (entry) =>
+    getNearestListingFinder(entriesByKind.listings)(entry);
   const rows = Object.entries(entriesByKind).flatMap(([kind, entries]) =>
     entries.map((entry) => {
       const listing = listingsById.get(entry.listingId ?? entry.venueListingId);
       const searchText = listing
         ? `${getFoldedName(entry)} ${getFoldedName(listing)}`
         : getFoldedName(entry);
-      return { kind, entry, listing, searchText };
+      return { kind, entry, listing, searchText, findNearestListing };
     }),
   );
   return rows.sort(
@@ -54,14 +62,26 @@ export function buildContentRows(entriesByKind) {
   );
 }
 
-/** Keeps the rows that contain every word of `query`. A null `kind` or `status` matches all. */
+function matchesNearestListing({ entry, findNearestListing }, word) {
+  const listing = findNearestListing(entry);
+  return listing !== undefined && getFoldedName(listing).includes(word);
+}
+
+/**
+ * Keeps the rows that contain every word of `query`. A null `kind` or `status` matches all.
+ * With `kind` "street-images", the name of the nearest listing matches too.
+ */
 export function filterContentRows(rows, { kind, status, query = "" }) {
   const words = foldText(query).split(" ").filter(Boolean);
   return rows.filter(
     (row) =>
       (!kind || row.kind === kind) &&
       (!status || row.entry.status === status) &&
-      words.every((word) => row.searchText.includes(word)),
+      words.every(
+        (word) =>
+          row.searchText.includes(word) ||
+          (kind === "street-images" && matchesNearestListing(row, word)),
+      ),
   );
 }
 

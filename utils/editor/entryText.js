@@ -15,7 +15,16 @@ export function formatEntryCount(count) {
   return formatCount(count, "entry", "entries");
 }
 
-export function getRowSubtitle({ kind, entry, listing }, today) {
+function describeLocation({ lat, lng }, nearestListing) {
+  return nearestListing
+    ? `Near ${nearestListing.name}`
+    : `At ${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+}
+
+export function getRowSubtitle(
+  { kind, entry, listing, findNearestListing },
+  today,
+) {
   switch (kind) {
     case "listings":
       return joinDetails(
@@ -36,6 +45,9 @@ export function getRowSubtitle({ kind, entry, listing }, today) {
         formatDateRange({ from: entry.validFrom, to: entry.validTo }, today),
       );
     default:
-      return joinDetails("Street image", entry.credit);
+      return joinDetails(
+        describeLocation(entry, findNearestListing(entry)),
+        entry.credit,
+      );
   }
 }
