@@ -121,34 +121,54 @@ test("a walk opens on the right sign, rounds a junction and opens another listin
   await expectSignColor(page, "blue");
 });
 
-test("gestures, buttons and keys turn and zoom the view", async ({
+test.describe("on a panorama", () => {
+  test.beforeEach(async ({ page, backend, guide }) => {
+    await publishStreet(backend, [[0, 0, 305]]);
+    await openCafe(page, guide);
+    await expectSignColor(page, "red");
+  });
+
+  test("the title turns back to the listing after a drag", async ({ page }) => {
+    await dragPicture(page, -150);
+    await expectSignColor(page, null);
+    await getButton(page, /Turn to face it/).click();
+    await expectSignColor(page, "red");
+  });
+
+  test("a key and a button turn by the same step", async ({ page }) => {
+    await page.keyboard.press("ArrowRight");
+    await expectSignColor(page, null);
+    await getButton(page, "Look left").click();
+    await expectSignColor(page, "red");
+  });
+
+  test("the zoom button undoes a pinch", async ({ page }) => {
+    const initialWidth = await measureRedWidth(page);
+    await spreadFingers(page);
+    await expect
+      .poll(() => measureRedWidth(page))
+      .toBeGreaterThan(2 * initialWidth);
+    await getButton(page, "Zoom out").click({ clickCount: 4 });
+    await expect
+      .poll(() => measureRedWidth(page))
+      .toBeLessThan(1.5 * initialWidth);
+  });
+});
+
+test("failed tiles are reported and can be retried", async ({
   page,
   backend,
   guide,
 }) => {
-  await publishStreet(backend, [[0, 0, 305]]);
+  await publishStreet(backend, [[0, 0, 0]]);
+  await page.route(/tiles_files/, (route) => route.abort());
   await openCafe(page, guide);
-  await expectSignColor(page, "red");
-
-  const initialWidth = await measureRedWidth(page);
-
-  await dragPicture(page, -150);
-  await expectSignColor(page, null);
-  await getButton(page, /Turn to face it/).click();
-  await expectSignColor(page, "red");
-  await page.keyboard.press("ArrowRight");
-  await expectSignColor(page, null);
-  await getButton(page, "Look left").click();
-  await expectSignColor(page, "red");
-
-  await spreadFingers(page);
-  await expect
-    .poll(() => measureRedWidth(page))
-    .toBeGreaterThan(2 * initialWidth);
-  await getButton(page, "Zoom out").click({ clickCount: 4 });
-  await expect
-    .poll(() => measureRedWidth(page))
-    .toBeLessThan(1.5 * initialWidth);
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await page.unrouteAll();
+  const tileResponse = page.waitForResponse(/tiles_files/);
+  await getButton(page, "Try again").click();
+  await tileResponse;
+  await expect(page.getByText("You're offline")).toBeHidden();
 });
 
 test("the phone's motion turns the view", async ({ page, backend, guide }) => {
@@ -164,7 +184,7 @@ test("the phone's motion turns the view", async ({ page, backend, guide }) => {
   await expectSignColor(page, "blue");
 });
 
-test("a walk continues past the first set", async ({
+test("a walk by keyboard continues past the first set", async ({
   page,
   backend,
   guide,
@@ -174,9 +194,13 @@ test("a walk continues past the first set", async ({
     [0, -28, -56, -84, -112].map((east) => [east, 0, 0]),
   );
   await openCafe(page, guide);
+  await getButton(page, "Walk west").focus();
   for (const distance of ["0.04", "0.05", "0.07", "0.09"]) {
-    await getButton(page, "Walk west").click();
-    await expect(page.getByText(`Red Cafe · ${distance} mi`)).toBeVisible();
+    await expect(getButton(page, "Walk west")).toBeFocused();
+    await page.keyboard.press("Enter");
+    await expect(
+      getButton(page, `${distance} mi. Turn to face it`),
+    ).toBeVisible();
   }
 });
 

@@ -6,6 +6,7 @@ import { useState } from "react";
 import { STREET_SEARCH_RADIUS_METERS } from "../constants/street.js";
 import { useServices } from "../context/ServicesContext.js";
 import { useConnectionStore } from "../stores/connectionStore.js";
+import { chooseStartImage } from "../utils/streetWalk.js";
 
 export function useImageSet({ lat, lng }, queryOptions) {
   const { streetImagery } = useServices();
@@ -19,16 +20,17 @@ export function useImageSet({ lat, lng }, queryOptions) {
 }
 
 /** `status` describes the viewer's first picture: "loading", "shown" or "failed". */
-export function useStreetWalk(firstSet) {
+export function useStreetWalk(firstSet, listing) {
   const isOffline = useConnectionStore((state) => state.isOffline);
   const [walk, setWalk] = useState(() => ({
     status: "loading",
     isPlain: false,
     hasStepped: false,
     images: firstSet.images,
-    image: firstSet.images.find(({ id }) => id === firstSet.startId),
+    image: chooseStartImage(firstSet, listing),
     pendingImage: null,
     failedImage: null,
+    incompleteAtMs: 0,
   }));
   const updateWalk = (changes) =>
     setWalk((current) => ({ ...current, ...changes }));
@@ -38,22 +40,30 @@ export function useStreetWalk(firstSet) {
   const findImage = (id) => images.find((candidate) => candidate.id === id);
   const image = findImage(walk.image.id) ?? walk.image;
 
+  // A failed step is forgotten once the set no longer has its image.
+  const failedImage = findImage(walk.failedImage?.id);
+  const isIncomplete = walk.incompleteAtMs > currentSet.dataUpdatedAt;
+
   function handleImageResult(id, result) {
     const { pendingImage } = walk;
     const isPending = id === pendingImage?.id;
     if (result === "unsupported") {
       updateWalk({ isPlain: true });
+    } else if (result === "incomplete") {
+      updateWalk({ incompleteAtMs: Date.now() });
     } else if (id === image.id) {
       updateWalk({ status: result });
     } else if (result === "shown") {
       updateWalk({
         hasStepped: true,
+        incompleteAtMs: 0,
         images,
         image: findImage(id) ?? pendingImage ?? image,
         pendingImage: isPending ? null : pendingImage,
       });
     } else if (isPending) {
       updateWalk({ pendingImage: null, failedImage: pendingImage });
+      currentSet.refetch();
     }
   }
 
@@ -64,8 +74,8 @@ export function useStreetWalk(firstSet) {
     if (walk.status === "failed") {
       updateWalk({ status: "loading" });
     }
-    if (walk.failedImage) {
-      requestImage(walk.failedImage);
+    if (failedImage) {
+      requestImage(failedImage);
     }
     currentSet.refetch();
   }
@@ -77,9 +87,11 @@ export function useStreetWalk(firstSet) {
     image,
     images,
     pendingImage: walk.pendingImage,
-    isOffline: isOffline || currentSet.isError || walk.failedImage !== null,
+    isOffline:
+      isOffline || currentSet.isError || isIncomplete || Boolean(failedImage),
     stepToImage: (id) => requestImage(id === image.id ? null : findImage(id)),
     handleImageResult,
     retryLoading,
+    retryViewer: () => updateWalk({ isPlain: false }),
   };
 }

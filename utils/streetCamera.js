@@ -56,16 +56,20 @@ export function transformFlatPhoto({ zoom, x, y }, gesture, photo, viewport) {
   );
   const width = photo.width * fitScale * nextZoom;
   const height = photo.height * fitScale * nextZoom;
-  const getOffset = (offset, focusOffset, delta, overflow) =>
-    clampOrCenter(
-      focusOffset + ((offset - focusOffset) * nextZoom) / zoom + delta,
-      -overflow / 2,
-      overflow / 2,
-    );
+  // Any point of the photo can reach the center. Zooming out of the whole photo centers it again.
+  const isReset = zoom * scale < 1;
+  const getOffset = (offset, focusOffset, delta, length) =>
+    isReset
+      ? 0
+      : clamp(
+          focusOffset + ((offset - focusOffset) * nextZoom) / zoom + delta,
+          -length / 2,
+          length / 2,
+        );
   return {
     zoom: nextZoom,
-    x: getOffset(x, focus.x, deltaX, width - viewport.width),
-    y: getOffset(y, focus.y, deltaY, height - viewport.height),
+    x: getOffset(x, focus.x, deltaX, width),
+    y: getOffset(y, focus.y, deltaY, height),
     width,
     height,
   };

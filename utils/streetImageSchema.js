@@ -19,10 +19,21 @@ const HEADING_SCHEMA = allowNumericText(
     .transform((degrees) => degrees % 360),
 );
 
+function removeDegreeSign(value) {
+  return typeof value === "string" ? value.replace(/°\s*$/, "") : value;
+}
+
+function requireCoordinate(schema) {
+  return allowBlank(schema).refine(
+    (degrees) => degrees !== null,
+    "Place the pin on the map.",
+  );
+}
+
 export const STREET_IMAGE_SCHEMA = z.object({
-  lat: LATITUDE_SCHEMA,
-  lng: LONGITUDE_SCHEMA,
-  heading: allowBlank(HEADING_SCHEMA),
+  lat: requireCoordinate(LATITUDE_SCHEMA),
+  lng: requireCoordinate(LONGITUDE_SCHEMA),
+  heading: allowBlank(z.preprocess(removeDegreeSign, HEADING_SCHEMA)),
   credit: allowBlank(createTextSchema("credit", 120)),
   status: STATUS_SCHEMA,
 });

@@ -7,8 +7,9 @@ import { projectTurn } from "./ar/projection.js";
 import { getTurnDegrees } from "./geo.js";
 
 const MAX_ROW_COUNT = 3;
-// Labels rise by this fraction of the focal length, which clears the sign of a shop across the street.
-const LABEL_LIFT_SLOPE = 0.16;
+// Markers rise by this fraction of the focal length, which clears the sign of a shop across the street.
+const LABEL_LIFT_SLOPE = 0.21;
+const MIN_AREA_HEIGHT = 80;
 // Rows stay in this upper part of the screen; the street below is left to the arrows.
 const LABEL_HEIGHT_FRACTION = 0.38;
 const EDGE_MARGIN = 6;
@@ -29,7 +30,7 @@ export function layOutMarkers(places, lens, insets, systemFontScale) {
       x: EDGE_MARGIN,
       y: insets.top,
       width: width - 2 * EDGE_MARGIN,
-      height: height - insets.top - insets.bottom,
+      height: Math.max(height - insets.top - insets.bottom, MIN_AREA_HEIGHT),
     },
     systemFontScale,
   });
@@ -55,15 +56,11 @@ export function computeMarkerFrame(
       projectTurn(getTurnDegrees(heading, place.bearing), pitch, lens);
     return Math.abs(anchorX) < lens.width / 2 + MAX_ANCHOR_OVERSHOOT;
   });
-  const frame = computeFrame({
+  return computeFrame({
     pose: { heading, pitch, roll: 0 },
     labels: visibleLabels,
     area,
     previousFrame,
     elapsedMs,
   });
-  return {
-    ...frame,
-    horizonY: frame.horizonY + lens.focalLength * LABEL_LIFT_SLOPE,
-  };
 }

@@ -1,5 +1,6 @@
 // What a visitor can do from one street image: the steps to its neighbors and the listings in sight.
 
+import { STREET_SEARCH_RADIUS_METERS } from "../constants/street.js";
 import { locatePlaces } from "./ar/places.js";
 import {
   getBearingDegrees,
@@ -10,6 +11,8 @@ import {
 
 const MARKER_RANGE_METERS = 70;
 const NEARBY_RANGE_METERS = 42;
+const FRONTAGE_RANGE_METERS = 30;
+const FRONTAGE_HALF_ANGLE_DEGREES = 40;
 const STREET_HALF_ANGLE_DEGREES = 25;
 // A bearing over a shorter distance is only position noise.
 const MIN_BEARING_DISTANCE_METERS = 0.5;
@@ -61,16 +64,52 @@ export function layOutArrows(steps) {
   }));
 }
 
-/** A listing that is farther away and not down one of the streets is behind other buildings. */
-function isInSight({ bearing, distanceMeters }, arrows) {
+/** True when `image` is known not to cover the bearing of `point`. */
+export function isFacingAway(image, point) {
   return (
-    distanceMeters <= NEARBY_RANGE_METERS ||
-    arrows.length === 0 ||
-    arrows.some(
-      (arrow) =>
-        Math.abs(getTurnDegrees(arrow.bearing, bearing)) <=
-        STREET_HALF_ANGLE_DEGREES,
+    image.heading !== null &&
+    Math.abs(getTurnDegrees(image.heading, getBearingDegrees(image, point))) >
+      image.geometry.horizontalDegrees / 2
+  );
+}
+
+/** Returns the nearest image that may show `listing`, or else the set's own start. */
+export function chooseStartImage({ startId, images }, listing) {
+  const start = images.find(({ id }) => id === startId);
+  const getMeters = (image) => getDistanceMeters(image, listing);
+  const [image = start] = [start, ...images]
+    .filter(
+      (candidate) =>
+        !isFacingAway(candidate, listing) &&
+        getMeters(candidate) <= STREET_SEARCH_RADIUS_METERS,
     )
+    .sort((first, second) => getMeters(first) - getMeters(second));
+  return image;
+}
+
+/** Returns the one of `items` whose bearing is closest to `bearing`, within `maxDegrees`. */
+export function findClosestByBearing(items, bearing, maxDegrees = 180) {
+  const getAngle = (item) => Math.abs(getTurnDegrees(bearing, item.bearing));
+  return items
+    .filter((item) => getAngle(item) <= maxDegrees)
+    .sort((first, second) => getAngle(first) - getAngle(second))[0];
+}
+
+/** Away from the streets that `arrows` show, a listing is hidden by distance or by a much nearer listing. */
+function isInSight({ bearing, distanceMeters }, places, arrows) {
+  if (
+    arrows.length === 0 ||
+    distanceMeters <= FRONTAGE_RANGE_METERS ||
+    findClosestByBearing(arrows, bearing, STREET_HALF_ANGLE_DEGREES)
+  ) {
+    return true;
+  }
+  const nearerPlaces = places.filter(
+    (place) => place.distanceMeters < distanceMeters / 2,
+  );
+  return (
+    distanceMeters <= NEARBY_RANGE_METERS &&
+    !findClosestByBearing(nearerPlaces, bearing, FRONTAGE_HALF_ANGLE_DEGREES)
   );
 }
 
@@ -89,7 +128,10 @@ export function listMarkedPlaces(
     rangeMeters: MARKER_RANGE_METERS,
     targetId,
   })
-    .filter((place) => place.isTarget || isInSight(place, arrows))
+    .filter(
+      (place, _index, places) =>
+        place.isTarget || isInSight(place, places, arrows),
+    )
     .map(({ listing: { id, name, category, subcategory }, ...place }) => ({
       ...place,
       listing: { id, name, category, subcategory },

@@ -1,4 +1,4 @@
-// The image's date and credit, and a list of the steps for those who cannot use the arrows or the inset.
+// The image's date and credit, and a list of every step and place, with or without an arrow or a marker.
 
 import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palette } from "../../theme/palette.js";
 import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens.js";
+import { sortByDistance } from "../../utils/ar/places.js";
+import { getListingIcon } from "../../utils/listingIcon.js";
 import {
   describeStreetImage,
   formatAttribution,
@@ -17,13 +19,20 @@ import RowGroup from "../common/RowGroup.js";
 import Sheet from "../common/Sheet.js";
 import Typography from "../common/Typography.js";
 
-export default function StreetFooter({ image, steps, isStepping, onStep }) {
+export default function StreetFooter({
+  image,
+  steps,
+  places,
+  isStepping,
+  onStep,
+  onOpenListing,
+}) {
   const insets = useSafeAreaInsets();
   const [isListOpen, setIsListOpen] = useState(false);
 
-  function handleStep(id) {
+  function handleSelect(onSelect, id) {
     setIsListOpen(false);
-    onStep(id);
+    onSelect(id);
   }
 
   return (
@@ -43,9 +52,9 @@ export default function StreetFooter({ image, steps, isStepping, onStep }) {
           />
         )}
       </View>
-      {steps.length > 0 && (
+      {steps.length + places.length > 0 && (
         <IconButton
-          label="Pictures nearby"
+          label="Pictures and places nearby"
           icon="footsteps-outline"
           color={palette.onAccent}
           onPress={() => setIsListOpen(true)}
@@ -53,7 +62,7 @@ export default function StreetFooter({ image, steps, isStepping, onStep }) {
       )}
       <Sheet
         isVisible={isListOpen}
-        title="Pictures nearby"
+        title="Nearby"
         onClose={() => setIsListOpen(false)}
       >
         <RowGroup>
@@ -63,11 +72,22 @@ export default function StreetFooter({ image, steps, isStepping, onStep }) {
               icon="footsteps-outline"
               title={
                 step.bearing === null
-                  ? "From this spot"
-                  : `To the ${getDirectionName(step.bearing)}`
+                  ? "Another view from this spot"
+                  : `Go ${getDirectionName(step.bearing)}`
               }
               subtitle={describeStreetImage(step.image)}
-              onPress={() => handleStep(step.image.id)}
+              onPress={() => handleSelect(onStep, step.image.id)}
+            />
+          ))}
+          {sortByDistance(places).map(({ listing, bearing, isHere }) => (
+            <ListRow
+              key={listing.id}
+              icon={getListingIcon(listing)}
+              title={listing.name}
+              subtitle={
+                isHere ? "Right here" : `To the ${getDirectionName(bearing)}`
+              }
+              onPress={() => handleSelect(onOpenListing, listing.id)}
             />
           ))}
         </RowGroup>

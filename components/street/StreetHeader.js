@@ -5,16 +5,23 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useSettingsStore } from "../../stores/settingsStore.js";
 import { palette } from "../../theme/palette.js";
-import { columnStyle, floatingStyle, spacing } from "../../theme/tokens.js";
+import {
+  columnStyle,
+  floatingStyle,
+  radii,
+  spacing,
+} from "../../theme/tokens.js";
 import { getBearingDegrees, getDistanceMeters } from "../../utils/geo.js";
+import { isFacingAway } from "../../utils/streetWalk.js";
 import { joinDetails } from "../../utils/text.js";
 import { formatDistance } from "../../utils/units.js";
 import BackButton from "../common/BackButton.js";
 import Banner from "../common/Banner.js";
 import IconButton from "../common/IconButton.js";
-import Pill from "../common/Pill.js";
+import Touchable from "../common/Touchable.js";
+import Typography from "../common/Typography.js";
 
-function getNotice(walk, motion) {
+function getNotice(walk, motion, listing) {
   if (walk.isOffline) {
     const action = { label: "Try again", onPress: walk.retryLoading };
     return { message: "You're offline", icon: "cloud-offline-outline", action };
@@ -29,12 +36,19 @@ function getNotice(walk, motion) {
   if (walk.isPlain) {
     return {
       message: `This device shows still pictures only.${hint}`,
+      action: { label: "Try again", onPress: walk.retryViewer },
       tone: "accent",
     };
   }
   if (walk.image.heading === null) {
     return {
       message: `We don't know which way this picture faces.${hint}`,
+      tone: "accent",
+    };
+  }
+  if (isFacingAway(walk.image, listing)) {
+    return {
+      message: `This picture faces away from ${listing.name}.`,
       tone: "accent",
     };
   }
@@ -51,15 +65,17 @@ export default function StreetHeader({
 }) {
   const insets = useSafeAreaInsets();
   const units = useSettingsStore((state) => state.units);
-  const title = joinDetails(
-    listing.name,
-    formatDistance(getDistanceMeters(walk.image, listing), units),
+  const distance = formatDistance(
+    getDistanceMeters(walk.image, listing),
+    units,
   );
-  const titleHint = walk.hasDirection ? "Turn to face it" : "Open its page";
-  const notice = getNotice(walk, motion);
+  const canFaceListing =
+    walk.hasDirection && !isFacingAway(walk.image, listing);
+  const titleHint = canFaceListing ? "Turn to face it" : "Open its page";
+  const notice = getNotice(walk, motion, listing);
 
   function handleTitlePress() {
-    if (walk.hasDirection) {
+    if (canFaceListing) {
       motion.stopMotion();
       onFaceDirection({
         heading: getBearingDegrees(walk.image, listing),
@@ -74,13 +90,27 @@ export default function StreetHeader({
     <View style={[styles.header, { top: insets.top + spacing.md }]}>
       <View style={styles.row}>
         <BackButton label="Close Street View" icon="close" isFloating />
-        <Pill
-          label={title}
-          aria-label={`${title}. ${titleHint}`}
-          isFloating
+        <Touchable
+          label={`${joinDetails(listing.name, distance)}. ${titleHint}`}
           style={styles.title}
           onPress={handleTitlePress}
-        />
+        >
+          <Typography
+            variant="smallStrong"
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {listing.name}
+          </Typography>
+          <Typography
+            variant="small"
+            color={palette.muted}
+            maxFontSizeMultiplier={1.2}
+            style={styles.distance}
+          >
+            {distance}
+          </Typography>
+        </Touchable>
         {motion.isAvailable && (
           <IconButton
             label="Look around by moving your phone"
@@ -108,7 +138,19 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   row: { flexDirection: "row", gap: spacing.sm, pointerEvents: "box-none" },
-  title: { flexShrink: 1, marginRight: "auto" },
+  title: {
+    flexShrink: 1,
+    marginRight: "auto",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: palette.card,
+    ...floatingStyle,
+  },
+  name: { flexShrink: 1 },
+  distance: { flexShrink: 0 },
   motionOn: { backgroundColor: palette.accent },
   notice: { ...columnStyle, ...floatingStyle },
 });

@@ -9,7 +9,13 @@ import {
   useRef,
   useState,
 } from "react";
-import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  ActivityIndicator,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 
 import { SECOND_MS } from "../../constants/time.js";
 import { useSettingsStore } from "../../stores/settingsStore.js";
@@ -50,6 +56,7 @@ export default function StreetViewer({
   // Only Android's WebView applies the system text size.
   const pageFontScale = Platform.OS === "android" ? fontScale : 1;
   const [isReady, setIsReady] = useState(false);
+  const [hasResult, setHasResult] = useState(false);
   // On phones a ref stays bound to its first WebView, and has a method only once the page registers it.
   const pageRef = useRef(null);
   useImperativeHandle(ref, () => ({
@@ -98,7 +105,18 @@ export default function StreetViewer({
           image={image}
           overlay={{ ...overlay, units, fontScale: pageFontScale }}
           onReady={() => setIsReady(true)}
-          onImageResult={onImageResult}
+          onImageResult={(id, result) => {
+            setHasResult(true);
+            onImageResult(id, result);
+          }}
+        />
+      )}
+      {!isPlain && !hasResult && (
+        <ActivityIndicator
+          size="large"
+          color={palette.onAccent}
+          aria-label="Loading the picture"
+          style={StyleSheet.absoluteFill}
         />
       )}
     </View>

@@ -29,7 +29,7 @@ const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.md;
 const NOTICE_HEIGHT = MIN_TOUCH_SIZE + spacing.sm;
 
 export default function StreetWalk({ listing, firstSet, onOpenListing }) {
-  const walk = useStreetWalk(firstSet);
+  const walk = useStreetWalk(firstSet, listing);
   const { image, images, pendingImage, isPlain } = walk;
   const listings = useListings();
   const insets = useSafeAreaInsets();
@@ -47,6 +47,10 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
   });
   const steps = listSteps(image, images);
   const arrows = layOutArrows(steps);
+  const places = listMarkedPlaces(image, listings, {
+    targetId: listing.id,
+    arrows,
+  });
   const requestedImage = pendingImage ?? image;
 
   function handleOpenListing(id) {
@@ -63,18 +67,18 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
             ref={viewerRef}
             image={requestedImage}
             isPlain={isPlain}
-            defaultHeading={
+            defaultView={
               savedView?.imageId === requestedImage.id
-                ? savedView.heading
-                : getBearingDegrees(requestedImage, listing)
+                ? savedView
+                : {
+                    heading: getBearingDegrees(requestedImage, listing),
+                    pitch: 0,
+                  }
             }
             preloadUrls={steps.map((step) => step.image.previewUrl)}
             overlay={{
               imageId: image.id,
-              places: listMarkedPlaces(image, listings, {
-                targetId: listing.id,
-                arrows,
-              }),
+              places,
               arrows,
               insets: {
                 top:
@@ -124,6 +128,8 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
       <StreetFooter
         image={image}
         steps={walk.status === "shown" ? steps : []}
+        places={walk.status === "shown" ? places : []}
+        onOpenListing={handleOpenListing}
         isStepping={Boolean(pendingImage)}
         onStep={walk.stepToImage}
       />

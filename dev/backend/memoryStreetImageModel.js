@@ -54,12 +54,8 @@ export function createMemoryStreetImageModel() {
         .filter((id) => rowById.has(id))
         .map((id) => applyChanges(id, { status, isUneditedImport: false })),
 
-    async publishUneditedDraft(id) {
-      const row = rowById.get(id);
-      return row?.status === "draft" && row.isUneditedImport
-        ? applyChanges(id, { status: "published" })
-        : null;
-    },
+    updateUneditedImport: async (id, changes) =>
+      rowById.get(id)?.isUneditedImport ? applyChanges(id, changes) : null,
 
     async remove(id) {
       if (rowById.has(id)) {

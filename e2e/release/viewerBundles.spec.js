@@ -130,7 +130,7 @@ for (const platform of ["ios", "android"]) {
     const calls = await openViewerBundle(page, platform, {
       image,
       overlay,
-      defaultHeading: 90,
+      defaultView: { heading: 90, pitch: 0 },
     });
     await expectSignColor(page, "red");
     await page.getByRole("button", { name: `${CAFE.name} · 0.02 km` }).tap();

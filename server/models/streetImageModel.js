@@ -97,12 +97,12 @@ export function createStreetImageModel(pool) {
         [ids, status],
       ),
 
-    /** Returns the published row, or null when it is not an unedited imported draft. */
-    publishUneditedDraft: (id) =>
+    /** Returns the updated row, or null when it is not an unedited import. */
+    updateUneditedImport: (id, { status, credit }) =>
       queryRow(
-        `UPDATE street_images SET status = 'published', updated_at = ${NEXT_UPDATED_AT}
-         WHERE id = $1 AND status = 'draft' AND is_unedited_import RETURNING ${COLUMNS}`,
-        [id],
+        `UPDATE street_images SET status = $2, credit = $3, updated_at = ${NEXT_UPDATED_AT}
+         WHERE id = $1 AND is_unedited_import RETURNING ${COLUMNS}`,
+        [id, status, credit],
       ),
 
     /** Deletes the row and records its tombstone. */

@@ -21,6 +21,7 @@ import {
 const OUTCOME_LABELS = {
   created: "added",
   published: "published",
+  credited: "credited",
   duplicate: "already imported",
   deleted: "skipped (deleted by an editor)",
   refused: "refused",
@@ -93,7 +94,10 @@ await runCommand(
       "searched with its subdirectories",
       resolvePathArgument,
     )
-    .option("--credit <text>", "credit shown under each new image")
+    .option(
+      "--credit <text>",
+      "credit for the new images and the unedited ones of earlier imports",
+    )
     .option(
       "--publish",
       "publish the new images and the unedited drafts of earlier imports",

@@ -139,6 +139,16 @@ describe("import:street", () => {
     });
   });
 
+  it("applies a credit that a later run brings", async () => {
+    await addFile("a.jpg");
+    await runImport();
+    await runImport("--credit", "© Ana");
+    expect((await listRows())[0]).to.include({
+      status: "draft",
+      credit: "© Ana",
+    });
+  });
+
   it("finishes the work of a killed run and removes its partial files", async () => {
     await addFile("large.jpg", largePanorama);
     const { child, completion } = startImport(directory);

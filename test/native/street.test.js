@@ -75,9 +75,9 @@ describe("Street View", () => {
   it("opens the nearest image, facing the listing", async () => {
     await openStreetView(cafe);
     await loadPage();
-    const { image, defaultHeading } = getPageProps();
+    const { image, defaultView } = getPageProps();
     expect(image.id).toBe("state-3");
-    expect(defaultHeading).toBe(getBearingDegrees(image, cafe));
+    expect(defaultView.heading).toBe(getBearingDegrees(image, cafe));
   });
 
   it("returns to the current image when a step fails", async () => {
@@ -112,7 +112,7 @@ describe("Street View", () => {
 
     fireEvent.press(screen.getByRole("button", { name: "Back" }));
     await loadPage();
-    expect(getPageProps().defaultHeading).toBe(222);
+    expect(getPageProps().defaultView.heading).toBe(222);
     fireEvent.press(screen.getByRole("button", { name: "Zoom in" }));
     expect(mockInjectJavaScript).toHaveBeenLastCalledWith(
       "window._domRefProxy.zoomView(1)",

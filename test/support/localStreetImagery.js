@@ -1,4 +1,4 @@
-// StreetImageryService without a server: it serves the bundled sample panoramas whole, with no tiles.
+// StreetImageryService without a server: it serves the bundled sample panoramas as previews.
 
 import { pathToFileURL } from "node:url";
 
@@ -27,7 +27,6 @@ const unlinkedImages = SAMPLE_SITES.flatMap(({ junction, cameras }) =>
     credit: SAMPLE_CREDIT,
     previewUrl: pathToFileURL(`dev/sample/street/panoramas/${camera.name}.webp`)
       .href,
-    tileUrlTemplate: "",
   })),
 );
 const { getNeighbors } = createStreetGraph(unlinkedImages);

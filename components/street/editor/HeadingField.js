@@ -30,7 +30,7 @@ const CARDINAL_REFERENCES = [0, 90, 180, 270].map((bearing) => ({
   name: capitalizeFirst(getDirectionName(bearing)),
   bearing,
 }));
-const MAX_LISTING_REFERENCE_COUNT = 3;
+const MAX_LISTING_REFERENCE_COUNT = 5;
 
 export default function HeadingField() {
   const { entry } = useContext(EntryFormContext);
@@ -43,12 +43,13 @@ export default function HeadingField() {
   const heading =
     STREET_IMAGE_SCHEMA.shape.heading.safeParse(headingText).data ?? null;
   const image = { ...entry, ...parsePin({ lat, lng }), heading: heading ?? 0 };
-  const places = listMarkedPlaces(image, listings);
-  const listingReferences = sortByDistance(
-    places.filter(({ isHere }) => !isHere),
-  )
-    .slice(0, MAX_LISTING_REFERENCE_COUNT)
-    .map(({ listing, bearing }) => ({ ...listing, bearing }));
+  const places = sortByDistance(listMarkedPlaces(image, listings))
+    .filter(({ isHere }) => !isHere)
+    .slice(0, MAX_LISTING_REFERENCE_COUNT);
+  const listingReferences = places.map(({ listing, bearing }) => ({
+    ...listing,
+    bearing,
+  }));
 
   return (
     <FormSection

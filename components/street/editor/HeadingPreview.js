@@ -27,7 +27,7 @@ export default function HeadingPreview({ image, places, onViewConeChange }) {
           ref={viewerRef}
           image={image}
           isPlain={isPlain}
-          defaultHeading={image.heading}
+          defaultView={{ heading: image.heading, pitch: 0 }}
           overlay={{
             imageId: image.id,
             places,
@@ -35,7 +35,9 @@ export default function HeadingPreview({ image, places, onViewConeChange }) {
             insets: OVERLAY_INSETS,
           }}
           onImageResult={(_id, result) =>
-            result === "unsupported" ? setIsPlain(true) : setStatus(result)
+            result === "unsupported"
+              ? setIsPlain(true)
+              : setStatus(result === "shown" ? "shown" : "failed")
           }
           onViewConeChange={onViewConeChange}
         />

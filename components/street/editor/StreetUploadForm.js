@@ -23,6 +23,7 @@ import FormSection from "../../editor/FormSection.js";
 import PinField from "../../editor/PinField.js";
 import UploadProgress from "../../editor/UploadProgress.js";
 
+const FILE_REFUSAL_STATUSES = [413, 415, 422];
 const PIN_DEFINITION = {
   schema: STREET_IMAGE_SCHEMA.pick({ lat: true, lng: true }),
   fields: PIN_FIELDS,
@@ -100,6 +101,8 @@ export default function StreetUploadForm({ onUploaded }) {
         primaryProps={{
           label: error && !needsPin ? "Try again" : "Upload",
           isBusy: isUploading,
+          isDisabled:
+            FILE_REFUSAL_STATUSES.includes(error?.status) && !error.fields,
           onPress: () =>
             needsPin
               ? submitForm("draft", upload.retryUpload)

@@ -8,6 +8,7 @@ import { floatingStyle, MIN_TOUCH_SIZE, radii } from "../../../theme/tokens.js";
 import { RADIANS_PER_DEGREE } from "../../../utils/geo.js";
 import { clamp } from "../../../utils/numbers.js";
 import { getDirectionName } from "../../../utils/streetImageText.js";
+import { findClosestByBearing } from "../../../utils/streetWalk.js";
 import Icon from "../../common/Icon.js";
 import Touchable from "../../common/Touchable.js";
 
@@ -23,16 +24,35 @@ export function getRingSize(viewHeight) {
   return { radius, height: 2 * radius * GROUND_SCALE + MIN_TOUCH_SIZE / 2 };
 }
 
+function focusElement(element) {
+  element?.focus({ preventScroll: true });
+}
+
 export default function StepArrows({
   arrows,
   frameStore,
   ring,
   bottom,
+  focusBearing,
   onStep,
 }) {
   const heading = useStore(frameStore, (frame) => frame.heading);
+  // The ring stays on the ground when the view tilts up.
+  const groundOffset = useStore(frameStore, (frame) =>
+    Math.max(0, frame.horizonY),
+  );
+  // After a step, the focus moves to the arrow that continues in its direction.
+  const focusedId =
+    focusBearing === null
+      ? null
+      : findClosestByBearing(arrows, focusBearing)?.id;
   return (
-    <View style={[styles.center, { bottom: bottom + ring.height / 2 }]}>
+    <View
+      style={[
+        styles.center,
+        { bottom: bottom + ring.height / 2 - groundOffset },
+      ]}
+    >
       {arrows.map(({ id, bearing, ringBearing }) => {
         const angle = (ringBearing - heading) * RADIANS_PER_DEGREE;
         const position = {
@@ -47,9 +67,10 @@ export default function StepArrows({
         return (
           <Touchable
             key={id}
+            ref={id === focusedId ? focusElement : null}
             label={`Walk ${getDirectionName(bearing)}`}
             style={[styles.arrow, position]}
-            onPress={() => onStep(id)}
+            onPress={() => onStep({ id, bearing })}
           >
             <View style={[styles.disc, { transform }]}>
               <Icon name="chevron-up" size={32} color={palette.accent} />

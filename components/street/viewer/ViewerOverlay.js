@@ -6,6 +6,7 @@ import { shallow } from "zustand/shallow";
 
 import useAnimationFrames from "../../../hooks/useAnimationFrames.js";
 import { useSettingsStore } from "../../../stores/settingsStore.js";
+import { spacing } from "../../../theme/tokens.js";
 import { EMPTY_FRAME } from "../../../utils/ar/labelFrame.js";
 import {
   computeMarkerFrame,
@@ -14,20 +15,29 @@ import {
 import LabelLayer from "../../ar/LabelLayer.js";
 import StepArrows, { getRingSize } from "./StepArrows.js";
 
+const WIDE_SCREEN_WIDTH = 640;
+
 /** `overlay` is `{ places, arrows, insets, units, fontScale }`; `insets` is the space that the app's controls cover. */
 export default function ViewerOverlay({
   overlay,
   getCamera,
+  focusBearing,
   onStep,
   onOpenListing,
 }) {
   const { places, arrows, insets, units, fontScale } = overlay;
   const [frameStore] = useState(() =>
-    createStore(() => ({ ...EMPTY_FRAME, heading: 0, roll: 0 })),
+    createStore(() => ({ ...EMPTY_FRAME, heading: 0, horizonY: 0, roll: 0 })),
   );
   const [lens, setLens] = useState(null);
   const ring = getRingSize(lens?.height ?? 0);
-  const bottom = insets.bottom + (arrows.length > 0 ? ring.height : 0);
+  // On a wide screen the ring fits between the controls.
+  const ringBottom =
+    lens?.width >= WIDE_SCREEN_WIDTH ? spacing.xl : insets.bottom;
+  const bottom = Math.max(
+    insets.bottom,
+    arrows.length > 0 ? ringBottom + ring.height : 0,
+  );
   const layout = useMemo(
     () =>
       lens &&
@@ -58,14 +68,14 @@ export default function ViewerOverlay({
         <LabelLayer
           frameStore={frameStore}
           area={layout.area}
-          isCameraMode
           onOpenListing={({ id }) => onOpenListing(id)}
         />
         <StepArrows
           arrows={arrows}
           frameStore={frameStore}
           ring={ring}
-          bottom={insets.bottom}
+          bottom={ringBottom}
+          focusBearing={focusBearing}
           onStep={onStep}
         />
       </div>

@@ -11,11 +11,13 @@ import { useDOMImperativeHandle } from "expo/dom";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { fontAssets } from "../../../theme/fontAssets.js";
+import { findClosestByBearing } from "../../../utils/streetWalk.js";
 import ViewerOverlay from "./ViewerOverlay.js";
 import { createViewerController } from "./viewerController.js";
 import { listenForViewerKeys } from "./viewerKeys.js";
 
 const CONE_REPORT_INTERVAL_MS = 50;
+const DOUBLE_TAP_TOLERANCE_DEGREES = 35;
 
 /**
  * Shows `image` and reports the outcome with `onImageResult(imageId, result)`.
@@ -24,7 +26,7 @@ const CONE_REPORT_INTERVAL_MS = 50;
 export default function ViewerPage({
   ref,
   image,
-  defaultHeading,
+  defaultView,
   preloadUrls = [],
   overlay,
   isOffline,
@@ -39,13 +41,35 @@ export default function ViewerPage({
   const containerRef = useRef(null);
   const controllerRef = useRef(null);
   const [shownImageId, setShownImageId] = useState(null);
+  const [pressedArrow, setPressedArrow] = useState(null);
   // A WebView has none of the app's fonts.
   useFonts(fontAssets);
 
+  // Walks down the street that was tapped, or else zooms in.
+  const handleDoubleTap = useEffectEvent((bearing) => {
+    const arrow =
+      image.heading !== null &&
+      findClosestByBearing(
+        overlay.arrows,
+        bearing,
+        DOUBLE_TAP_TOLERANCE_DEGREES,
+      );
+    if (arrow) {
+      onStep(arrow.id);
+    } else {
+      controllerRef.current.getRenderer().zoomView(1);
+    }
+  });
+  const reportIncomplete = useEffectEvent((id) =>
+    onImageResult(id, "incomplete"),
+  );
   const reportReady = useEffectEvent(onReady);
   const reportViewCone = useEffectEvent(onViewConeChange);
   useEffect(() => {
-    const controller = createViewerController(containerRef.current);
+    const controller = createViewerController(containerRef.current, {
+      onIncomplete: (id) => reportIncomplete(id),
+      onDoubleTap: (bearing) => handleDoubleTap(bearing),
+    });
     controllerRef.current = controller;
     reportReady();
     let reportedJson = "null";
@@ -63,10 +87,7 @@ export default function ViewerPage({
   }, []);
 
   const requestImage = useEffectEvent(async () => {
-    const result = await controllerRef.current.requestImage(
-      image,
-      defaultHeading,
-    );
+    const result = await controllerRef.current.requestImage(image, defaultView);
     if (result === "shown") {
       setShownImageId(image.id);
     }
@@ -123,7 +144,13 @@ export default function ViewerPage({
         <ViewerOverlay
           overlay={overlay}
           getCamera={() => controllerRef.current.getCamera()}
-          onStep={onStep}
+          focusBearing={
+            pressedArrow?.id === shownImageId ? pressedArrow.bearing : null
+          }
+          onStep={(arrow) => {
+            setPressedArrow(arrow);
+            onStep(arrow.id);
+          }}
           onOpenListing={onOpenListing}
         />
       )}

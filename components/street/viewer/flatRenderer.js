@@ -85,7 +85,8 @@ export function createFlatRenderer(container) {
   const resizeObserver = new ResizeObserver(() => applyGesture({}));
 
   return {
-    async showImage(image, previewUrl) {
+    async showImage(image, previewUrl, { onRequest }) {
+      onRequest(image.fullUrl);
       currentImage = image;
       transform = INITIAL_TRANSFORM;
       // The preview shows through until the full photo has loaded.

@@ -32,18 +32,23 @@ function getSphereCorrection({ heading, geometry }) {
   };
 }
 
-function getTiledPanorama({ geometry, tileUrlTemplate }, baseUrl) {
+function getTiledPanorama({ geometry, tileUrlTemplate }, baseUrl, onRequest) {
   return {
     baseUrl,
     width: geometry.width,
     cols: geometry.columnCount,
     rows: geometry.columnCount / 2,
-    tileUrl: (column, row) =>
-      tileUrlTemplate.replace("{column}", column).replace("{row}", row),
+    tileUrl(column, row) {
+      const url = tileUrlTemplate
+        .replace("{column}", column)
+        .replace("{row}", row);
+      onRequest(url, "anonymous");
+      return url;
+    },
   };
 }
 
-export function createPanoramaRenderer(container) {
+export function createPanoramaRenderer(container, { onDoubleTap }) {
   const viewer = new Viewer({
     container,
     adapter: EquirectangularTilesAdapter.withConfig({
@@ -125,6 +130,9 @@ export function createPanoramaRenderer(container) {
       ),
     ),
   );
+  viewer.addEventListener("dblclick", ({ data }) =>
+    onDoubleTap(toDirection(data).heading),
+  );
   viewer.addEventListener("before-render", turnTowardTarget);
   viewer.addEventListener("before-rotate", ({ position }) =>
     Object.assign(position, toPosition(limitDirection(toDirection(position)))),
@@ -143,15 +151,20 @@ export function createPanoramaRenderer(container) {
   );
 
   return {
-    /** Keeps the current direction when `direction` is null. */
-    async showImage(image, previewUrl, { direction, shouldFade }) {
+    /** `view` is `{ heading, pitch, spanDegrees? }`, or null to keep the current one. */
+    async showImage(image, previewUrl, { view, shouldFade, onRequest }) {
       currentImage = image;
       limitZoom(image.geometry);
-      if (direction) {
-        targetDirection = null;
-        viewer.rotate(toPosition(direction));
+      if (view?.spanDegrees) {
+        viewer.zoom(
+          dataHelper.fovToZoomLevel(dataHelper.hFovToVFov(view.spanDegrees)),
+        );
       }
-      await viewer.setPanorama(getTiledPanorama(image, previewUrl), {
+      if (view) {
+        targetDirection = null;
+        viewer.rotate(toPosition(view));
+      }
+      await viewer.setPanorama(getTiledPanorama(image, previewUrl, onRequest), {
         sphereCorrection: getSphereCorrection(image),
         transition: shouldFade && { speed: FADE_DURATION_MS, rotation: false },
         showLoader: false,

@@ -30,3 +30,17 @@ export function createPreviewLoader() {
     return downloadByUrl.get(url);
   };
 }
+
+/**
+ * Returns `watchDownload(url)`, which calls `onFailure` if that image fails to load. The renderers report
+ * no such failure, and the browser shares one download between them and this image.
+ */
+export function createDownloadWatcher(onFailure) {
+  const watchedUrls = new Set();
+  return function watchDownload(url, crossOrigin = null) {
+    if (!watchedUrls.has(url)) {
+      watchedUrls.add(url);
+      Object.assign(new Image(), { crossOrigin, onerror: onFailure, src: url });
+    }
+  };
+}

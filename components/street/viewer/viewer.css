@@ -3,7 +3,7 @@
 .street-layer {
   position: absolute;
   inset: 0;
-  overflow: hidden;
+  overflow: clip;
   isolation: isolate;
   touch-action: none;
   -webkit-user-select: none;

@@ -4,18 +4,24 @@ import { getSpannedDegrees } from "../../../utils/ar/projection.js";
 import { normalizeDegrees } from "../../../utils/geo.js";
 import { createFlatRenderer } from "./flatRenderer.js";
 import { createPanoramaRenderer } from "./panoramaRenderer.js";
-import { createPreviewLoader } from "./previewLoader.js";
+import { createDownloadWatcher, createPreviewLoader } from "./previewLoader.js";
 
 const RENDERER_FACTORIES = {
   panorama: createPanoramaRenderer,
   flat: createFlatRenderer,
 };
 
+const CENTER_VIEW = { heading: 0, pitch: 0 };
+
 function isWebGlAvailable() {
   return Boolean(document.createElement("canvas").getContext("webgl2"));
 }
 
-export function createViewerController(container) {
+/** Calls `onIncomplete(imageId)` when a tile or a full photo fails to load. */
+export function createViewerController(
+  container,
+  { onIncomplete, onDoubleTap },
+) {
   const loadPreview = createPreviewLoader();
   // One renderer per kind lasts the whole walk: Safari crashes after many WebGL contexts.
   const layerByKind = new Map();
@@ -29,7 +35,7 @@ export function createViewerController(container) {
       element.className = "street-layer";
       layerByKind.set(kind, {
         element,
-        renderer: RENDERER_FACTORIES[kind](element),
+        renderer: RENDERER_FACTORIES[kind](element, { onDoubleTap }),
       });
     }
     layerByKind.forEach(({ element }, layerKind) => {
@@ -61,10 +67,11 @@ export function createViewerController(container) {
     if (!camera) {
       return null;
     }
-    const { heading, lens } = camera;
+    const { heading, pitch, lens } = camera;
     const centerHeading = heading - getSpannedDegrees(lens.offsetX, lens);
     return {
       heading: normalizeDegrees(centerHeading),
+      pitch,
       offsetDegrees: centerHeading - current.image.heading,
       spanDegrees:
         2 *
@@ -72,17 +79,23 @@ export function createViewerController(container) {
     };
   }
 
-  async function displayImage(image, preview, defaultHeading) {
+  function getKeptView() {
+    const cone = getViewCone();
+    return cone && { heading: cone.heading, pitch: 0 };
+  }
+
+  async function displayImage(image, preview, defaultView) {
     const previous = current;
     const isSameFrame =
       previous?.image.kind === image.kind &&
       (previous.image.heading === null) === (image.heading === null);
-    const heading =
-      image.heading === null ? 0 : (getViewCone()?.heading ?? defaultHeading);
+    const view =
+      image.heading === null ? CENTER_VIEW : (getKeptView() ?? defaultView);
     const previewUrl = URL.createObjectURL(preview);
     const renderer = showLayer(image.kind);
     await renderer.showImage(image, previewUrl, {
-      direction: isSameFrame ? null : { heading, pitch: 0 },
+      view: isSameFrame ? null : view,
+      onRequest: createDownloadWatcher(() => onIncomplete(image.id)),
       shouldFade: isSameFrame,
     });
     current = { image, renderer, preview, previewUrl };
@@ -91,11 +104,14 @@ export function createViewerController(container) {
 
   // A fade is never interrupted, so `current` is always what the renderer shows.
   function enqueueDisplay(task) {
-    displayQueue = displayQueue.then(task).catch(() => "unsupported");
+    displayQueue = displayQueue.then(task).catch((error) => {
+      console.error(error);
+      return "failed";
+    });
     return displayQueue;
   }
 
-  async function applyRequest(image, preview, defaultHeading) {
+  async function applyRequest(image, preview, defaultView) {
     if (image !== requestedImage) {
       return "superseded";
     }
@@ -114,7 +130,7 @@ export function createViewerController(container) {
     ) {
       return "unsupported";
     }
-    await displayImage(image, preview, defaultHeading);
+    await displayImage(image, preview, defaultView);
     return "shown";
   }
 
@@ -126,12 +142,12 @@ export function createViewerController(container) {
 
     /**
      * Resolves to "shown", "failed" (the current view stays), "unsupported" or "superseded".
-     * `defaultHeading` applies when there is no known direction of view to keep.
+     * `defaultView` applies when there is no known direction of view to keep.
      */
-    async requestImage(image, defaultHeading) {
+    async requestImage(image, defaultView) {
       requestedImage = image;
       const preview = await loadPreview(image.previewUrl).catch(() => null);
-      return enqueueDisplay(() => applyRequest(image, preview, defaultHeading));
+      return enqueueDisplay(() => applyRequest(image, preview, defaultView));
     },
 
     reloadImage: () =>

@@ -41,9 +41,26 @@ function listWarnings(row) {
   ].filter(Boolean);
 }
 
+async function applyOptions({ models }, row, { credit, shouldPublish }) {
+  const changes = {
+    status: shouldPublish ? "published" : row.status,
+    credit: credit ?? row.credit,
+  };
+  const updatedRow =
+    (changes.status !== row.status || changes.credit !== row.credit) &&
+    (await models.streetImages.updateUneditedImport(row.id, changes));
+  if (!updatedRow) {
+    return { outcome: "duplicate", row };
+  }
+  return {
+    outcome: changes.status === row.status ? "credited" : "published",
+    row: updatedRow,
+  };
+}
+
 /**
- * Returns `{ outcome, row?, reason?, warnings? }`. The outcome is one of `ingestStreetPhoto`, "published"
- * for an unedited draft of an earlier import, or "refused". A database or disk failure throws.
+ * Returns `{ outcome, row?, reason?, warnings? }`. The outcome is one of `ingestStreetPhoto`, "refused", or
+ * "published" or "credited" for an unedited image of an earlier import. A database or disk failure throws.
  */
 export async function importPhotoFile(
   dependencies,
@@ -62,13 +79,9 @@ export async function importPhotoFile(
     if (outcome === "created") {
       return { outcome, row, warnings: listWarnings(row) };
     }
-    const publishedRow =
-      row &&
-      shouldPublish &&
-      (await dependencies.models.streetImages.publishUneditedDraft(row.id));
-    return publishedRow
-      ? { outcome: "published", row: publishedRow }
-      : { outcome, row };
+    return row
+      ? await applyOptions(dependencies, row, { credit, shouldPublish })
+      : { outcome };
   } catch (error) {
     if (error instanceof HttpError) {
       const reason =

@@ -15,7 +15,7 @@ export const SIGN_COLORS = {
   green: [0, 255, 0],
   blue: [0, 0, 255],
 };
-const SIGN_SIZE_DEGREES = { width: 6, height: 16 };
+const SIGN_SIZE_DEGREES = { width: 6, height: 32 };
 
 /**
  * Returns a gray 2:1 sharp image. Each of `signs`, `{ bearing, color }`, is a patch on the horizon,
