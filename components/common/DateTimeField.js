@@ -2,10 +2,10 @@
 
 import { StyleSheet, View } from "react-native";
 
-import { palette } from "../../theme/palette.js";
-import { radii, spacing } from "../../theme/tokens.js";
+import { spacing } from "../../theme/tokens.js";
 import DateTimeInput from "./DateTimeInput";
 import FieldError from "./FieldError.js";
+import { inputStyles } from "./inputStyles.js";
 import Typography from "./Typography.js";
 
 /** `isInvalid` marks the input when its error is displayed elsewhere. */
@@ -17,12 +17,16 @@ export default function DateTimeField({
   ...inputProps
 }) {
   return (
-    <View style={[styles.field, style]}>
+    <View style={[inputStyles.field, style]}>
       <Typography variant="smallStrong">{label}</Typography>
       <DateTimeInput
         label={label}
         isInvalid={isInvalid}
-        style={[styles.input, isInvalid && styles.invalid]}
+        style={[
+          inputStyles.box,
+          styles.input,
+          isInvalid && inputStyles.invalid,
+        ]}
         {...inputProps}
       />
       <FieldError message={error} />
@@ -31,15 +35,8 @@ export default function DateTimeField({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
   input: {
-    minHeight: 48,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
-    borderRadius: radii.button,
-    borderWidth: 1,
-    borderColor: palette.inputBorder,
-    backgroundColor: palette.card,
   },
-  invalid: { borderColor: palette.danger },
 });

@@ -1,14 +1,15 @@
-// Slides its children up into place. They take no presses meanwhile, so a double tap cannot reach them.
+// Slides its children up into place. They take no presses at first, so a double tap cannot reach them.
 
 import { useEffect, useState } from "react";
 import { Animated, Easing, Platform, StyleSheet, View } from "react-native";
 
 const SLIDE_DURATION_MS = 300;
+const DOUBLE_TAP_WINDOW_MS = 500;
 const SLIDE_DISTANCE = 80;
 
 export default function SlideIn({ style, children }) {
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
-  const [isSliding, setIsSliding] = useState(true);
+  const [isBlockingPresses, setIsBlockingPresses] = useState(true);
 
   useEffect(() => {
     Animated.timing(translateY, {
@@ -17,7 +18,10 @@ export default function SlideIn({ style, children }) {
       easing: Easing.out(Easing.cubic),
       useNativeDriver: Platform.OS !== "web",
     }).start();
-    const timeout = setTimeout(() => setIsSliding(false), SLIDE_DURATION_MS);
+    const timeout = setTimeout(
+      () => setIsBlockingPresses(false),
+      DOUBLE_TAP_WINDOW_MS,
+    );
     return () => clearTimeout(timeout);
   }, [translateY]);
 
@@ -26,7 +30,7 @@ export default function SlideIn({ style, children }) {
       <Animated.View style={[style, { transform: [{ translateY }] }]}>
         {children}
       </Animated.View>
-      {isSliding && (
+      {isBlockingPresses && (
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       )}
     </>

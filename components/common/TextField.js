@@ -3,8 +3,9 @@
 import { Platform, StyleSheet, TextInput, View } from "react-native";
 
 import { palette } from "../../theme/palette.js";
-import { fonts, radii, spacing } from "../../theme/tokens.js";
+import { fonts, spacing } from "../../theme/tokens.js";
 import FieldError from "./FieldError.js";
+import { inputStyles } from "./inputStyles.js";
 import Typography from "./Typography.js";
 
 export default function TextField({
@@ -15,16 +16,17 @@ export default function TextField({
   ...inputProps
 }) {
   return (
-    <View style={[styles.field, style]}>
+    <View style={[inputStyles.field, style]}>
       <Typography variant="smallStrong">{label}</Typography>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={palette.muted}
         style={[
+          inputStyles.box,
           styles.input,
           inputProps.multiline && styles.multiline,
-          Boolean(error) && styles.invalid,
+          Boolean(error) && inputStyles.invalid,
         ]}
         {...inputProps}
       />
@@ -39,14 +41,8 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
   input: {
-    minHeight: 48,
     padding: spacing.md,
-    borderRadius: radii.button,
-    borderWidth: 1,
-    borderColor: palette.inputBorder,
-    backgroundColor: palette.card,
     color: palette.text,
     fontFamily: fonts.regular,
     fontSize: 16,
@@ -56,5 +52,4 @@ const styles = StyleSheet.create({
     textAlignVertical: "top",
     ...Platform.select({ web: { fieldSizing: "content" } }),
   },
-  invalid: { borderColor: palette.danger },
 });

@@ -25,7 +25,6 @@ export default function MapCanvas({
   sources,
   camera,
   isInteractive,
-  isCompact,
   bottomInset,
   onPinsPress,
   onPress,
@@ -68,7 +67,6 @@ export default function MapCanvas({
         container: containerRef.current,
         label,
         isInteractive,
-        isCompact,
       });
       handleCreate(newMap);
       const images = await waitForMapAssets(newMap);
@@ -87,7 +85,7 @@ export default function MapCanvas({
       isRemoved = true;
       newMap?.remove();
     };
-  }, [engine, label, isInteractive, isCompact, onError]);
+  }, [engine, label, isInteractive, onError]);
 
   useEffect(() => {
     map?.getSource("pins").setData(sources.pins);

@@ -37,7 +37,7 @@ const STATUSES = {
  * - `onPinsPress(ids)` reports one pin, or all that share a coordinate. `onPress` and `onLongPress` report `{ lat, lng }`.
  * - `bottomInset` is the height of whatever covers the bottom of the map.
  * - `ref` exposes `zoomBy(zoomDelta)`.
- * - `isCompact` is for a small map on a scrolling page: short status messages, and no capture of a browser's scrolling.
+ * - `isCompact` shortens the status messages for a small map.
  */
 export default function MapSurface({
   pins = NO_PINS,
@@ -107,7 +107,6 @@ export default function MapSurface({
           engine={engineQuery.data}
           sources={sources}
           isInteractive={isInteractive}
-          isCompact={isCompact}
           bottomInset={bottomInset}
           onError={setCanvasError}
           {...canvasProps}

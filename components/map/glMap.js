@@ -41,18 +41,11 @@ export function moveCamera(
   }
 }
 
-export function createGlMap({
-  engine,
-  container,
-  label,
-  isInteractive,
-  isCompact,
-}) {
+export function createGlMap({ engine, container, label, isInteractive }) {
   const map = new engine.gl.Map({
     ...engine.options,
     container,
     interactive: isInteractive,
-    cooperativeGestures: isInteractive && isCompact,
     maxZoom: MAX_MAP_ZOOM,
     dragRotate: false,
     touchPitch: false,
