@@ -12,44 +12,24 @@ import { expectAccessible } from "./support/accessibility.js";
 import { expect, test } from "./support/fixtures.js";
 import { emulateOrientation } from "./support/orientationSensor.js";
 import {
+  BOOKSHOP,
+  CAFE,
   dragPicture,
+  getButton,
+  MARKUP_NAME,
+  openCafe,
+  publishStreet,
   expectSignColor,
   getCenter,
   getOffsetPoint,
   getPicture,
-  publishPanorama,
   spreadFingers,
 } from "./support/streetView.js";
 
-const MARKUP_NAME = "<img src=x onerror=console.error(1)>";
-const CAFE = { name: "Red Cafe", color: "red", ...getOffsetPoint(30, 0) };
-const BOOKSHOP = {
-  name: MARKUP_NAME,
-  color: "blue",
-  ...getOffsetPoint(30, 10),
-};
 const JUNCTION = getOffsetPoint(0, 0);
-
-const getButton = (page, name) => page.getByRole("button", { name });
 const getArrows = (page) => getButton(page, /^Walk /);
 const getMarker = (page, name) =>
   page.getByTestId("ar-label").filter({ hasText: name });
-
-/** Each camera is `[eastMeters, northMeters, heading]`. */
-async function publishStreet(backend, cameras) {
-  for (const [east, north, heading] of cameras) {
-    await publishPanorama(backend, {
-      point: getOffsetPoint(east, north),
-      heading,
-      shops: [CAFE, BOOKSHOP],
-    });
-  }
-}
-
-async function openCafe(page, guide) {
-  const { id } = await guide.addListing(CAFE);
-  await page.goto(`/street/${id}`);
-}
 
 async function measureRedWidth(page) {
   const { y } = await getCenter(getPicture(page));
@@ -155,22 +135,6 @@ test.describe("on a panorama", () => {
   });
 });
 
-test("failed tiles are reported and can be retried", async ({
-  page,
-  backend,
-  guide,
-}) => {
-  await publishStreet(backend, [[0, 0, 0]]);
-  await page.route(/tiles_files/, (route) => route.abort());
-  await openCafe(page, guide);
-  await expect(page.getByText("You're offline")).toBeVisible();
-  await page.unrouteAll();
-  const tileResponse = page.waitForResponse(/tiles_files/);
-  await getButton(page, "Try again").click();
-  await tileResponse;
-  await expect(page.getByText("You're offline")).toBeHidden();
-});
-
 test("the phone's motion turns the view", async ({ page, backend, guide }) => {
   await publishStreet(backend, [[0, 0, 120]]);
   const setPose = await emulateOrientation(page);
@@ -202,50 +166,6 @@ test("a walk by keyboard continues past the first set", async ({
       getButton(page, `${distance} mi. Turn to face it`),
     ).toBeVisible();
   }
-});
-
-test("a failed step keeps the view and can be retried", async ({
-  page,
-  backend,
-  guide,
-}) => {
-  await publishStreet(backend, [[0, 0, 0]]);
-  const next = await publishPanorama(backend, {
-    point: getOffsetPoint(0, 10),
-    heading: 0,
-    shops: [BOOKSHOP],
-  });
-  await page.route(`**/${next.id}/**`, (route) => route.abort());
-  await openCafe(page, guide);
-  await getButton(page, "Walk north").click();
-  await expect(page.getByText("You're offline")).toBeVisible();
-  await expectSignColor(page, "red");
-
-  await page.unrouteAll();
-  await getButton(page, "Try again").click();
-  await expectSignColor(page, "blue");
-  await expect(page.getByText("You're offline")).toBeHidden();
-});
-
-test("each failed download at the start can be retried", async ({
-  page,
-  backend,
-  guide,
-}) => {
-  await publishStreet(backend, [[0, 0, 0]]);
-  const urlPatterns = [/nearest/, /ViewerPage/, /preview\.jpg/];
-  for (const urlPattern of urlPatterns) {
-    await page.route(urlPattern, (route) => route.abort(), { times: 1 });
-  }
-  await openCafe(page, guide);
-  for (const urlPattern of urlPatterns) {
-    await expect(
-      page.getByText("You're offline", { exact: true }),
-      `after ${urlPattern} failed`,
-    ).toBeVisible();
-    await getButton(page, "Try again").click();
-  }
-  await expectSignColor(page, "red");
 });
 
 test("an image without a heading claims no direction, and the inset steps on", async ({
@@ -292,22 +212,4 @@ test("a flat photo shows flat and zooms", async ({ page, backend, guide }) => {
   await expect
     .poll(() => measureRedWidth(page))
     .toBeCloseTo(2 * initialWidth, -1);
-});
-
-test("without WebGL the preview shows as a plain picture", async ({
-  page,
-  backend,
-  guide,
-}) => {
-  await publishStreet(backend, [[0, 0, 90]]);
-  await page.addInitScript(() => {
-    HTMLCanvasElement.prototype.getContext = () => null;
-  });
-  await page.setViewportSize({ width: 1280, height: 800 });
-  await openCafe(page, guide);
-  await expectSignColor(
-    page,
-    "red",
-    page.getByRole("img", { name: /Still picture/ }),
-  );
 });

@@ -82,3 +82,33 @@ export async function spreadFingers(page) {
     await session.send("Input.dispatchTouchEvent", { type, touchPoints });
   }
 }
+
+export const MARKUP_NAME = "<img src=x onerror=console.error(1)>";
+export const CAFE = {
+  name: "Red Cafe",
+  color: "red",
+  ...getOffsetPoint(30, 0),
+};
+export const BOOKSHOP = {
+  name: MARKUP_NAME,
+  color: "blue",
+  ...getOffsetPoint(30, 10),
+};
+
+export const getButton = (page, name) => page.getByRole("button", { name });
+
+/** Each camera is `[eastMeters, northMeters, heading]`. */
+export async function publishStreet(backend, cameras) {
+  for (const [east, north, heading] of cameras) {
+    await publishPanorama(backend, {
+      point: getOffsetPoint(east, north),
+      heading,
+      shops: [CAFE, BOOKSHOP],
+    });
+  }
+}
+
+export async function openCafe(page, guide) {
+  const { id } = await guide.addListing(CAFE);
+  await page.goto(`/street/${id}`);
+}

@@ -1,4 +1,4 @@
-// The street image routes, on PostgreSQL and on the in-memory models.
+// The editor's street image routes, on PostgreSQL and on the in-memory models.
 
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
@@ -8,12 +8,11 @@ import fc from "fast-check";
 import request from "supertest";
 
 import { CITY_CENTER } from "../../../constants/city.js";
-import { getDestinationPoint } from "../../../utils/geo.js";
 import { createSessionToken } from "../support/sessions.js";
 import {
   createPanorama,
   drawSigns,
-  insertImageRow,
+  fetchImageSet,
   listMediaFiles,
 } from "../support/streetFixtures.js";
 import {
@@ -41,11 +40,6 @@ for (const storageType of STORAGE_TYPES) {
     });
     after(() => backend.close());
 
-    const insertImage = (bearing, meters, overrides) =>
-      insertImageRow(backend, {
-        ...getDestinationPoint(CITY_CENTER, bearing, meters),
-        ...overrides,
-      });
     const uploadPhoto = (photo, fields = {}) =>
       editor
         .post("/street-images")
@@ -59,64 +53,6 @@ for (const storageType of STORAGE_TYPES) {
         )
       ).body;
     }
-
-    async function fetchImageSet({ lat, lng } = CITY_CENTER) {
-      const response = await request(backend.app)
-        .get("/street-images/nearest")
-        .query({ lat, lng, radius: 100 })
-        .expect(200);
-      return response.body.imageSet;
-    }
-
-    async function fetchStartNeighborIds() {
-      const { startId, images } = await fetchImageSet();
-      return images.find(({ id }) => id === startId).neighbourIds;
-    }
-
-    for (const bearing of [0, 90, 225]) {
-      it(`finds an image at 99 m and not at 101 m, on bearing ${bearing}`, async () => {
-        await insertImage(bearing, 101);
-        expect(await fetchImageSet()).to.equal(null);
-        const { id } = await insertImage(bearing, 99);
-        expect((await fetchImageSet()).startId).to.equal(id);
-      });
-    }
-
-    it("chooses the nearest image in meters, not in degrees", async () => {
-      await insertImage(0, 51);
-      const { id } = await insertImage(90, 50);
-      expect((await fetchImageSet()).startId).to.equal(id);
-    });
-
-    it("leaves out drafts and archived images", async () => {
-      await insertImage(0, 1, { status: "draft" });
-      await insertImage(0, 2, { status: "archived" });
-      const { id } = await insertImage(0, 10);
-      const { images } = await fetchImageSet();
-      expect(images).to.have.length(1);
-      expect(images[0]).to.deep.include({ id, neighbourIds: [] });
-    });
-
-    it("updates neighbors when an image is added and removed", async () => {
-      await insertImage(0, 0);
-      const far = await insertImage(0, 20);
-      const middle = await insertImage(0, 10);
-      expect(await fetchStartNeighborIds()).to.deep.equal([middle.id]);
-      await editor.delete(`/street-images/${middle.id}`).expect(204);
-      expect(await fetchStartNeighborIds()).to.deep.equal([far.id]);
-    });
-
-    it("links the edge of a set to the next set", async () => {
-      const rows = await Promise.all(
-        [0, 25, 50, 75].map((meters) => insertImage(0, meters)),
-      );
-      const { images } = await fetchImageSet();
-      expect(images).to.have.length(3);
-      expect(images[2].neighbourIds).to.include(rows[3].id);
-      expect(
-        (await fetchImageSet(images[2])).images.map(({ id }) => id),
-      ).to.include(rows[3].id);
-    });
 
     it("stores an upload as a draft whose files any origin may load", async () => {
       const image = await createImage();
@@ -214,7 +150,9 @@ for (const storageType of STORAGE_TYPES) {
         .put(`/street-images/${image.id}`)
         .send({ ...image, ...changes, status: "published" })
         .expect(200);
-      expect((await fetchImageSet(changes)).images[0]).to.include(changes);
+      expect((await fetchImageSet(backend, changes)).images[0]).to.include(
+        changes,
+      );
     });
 
     it("answers a stale edit with 409 and the current image", async () => {

@@ -5,6 +5,7 @@ import { readdir } from "node:fs/promises";
 import path from "node:path";
 
 import sharp from "sharp";
+import request from "supertest";
 
 import { addGeotags } from "../../../dev/sample/street/geotagging.js";
 import { getTurnDegrees } from "../../../utils/geo.js";
@@ -70,6 +71,14 @@ export function insertImageRow(backend, overrides) {
     isUneditedImport: false,
     ...overrides,
   });
+}
+
+export async function fetchImageSet({ app }, { lat, lng }) {
+  const response = await request(app)
+    .get("/street-images/nearest")
+    .query({ lat, lng, radius: 100 })
+    .expect(200);
+  return response.body.imageSet;
 }
 
 export async function listMediaFiles({ settings }) {
