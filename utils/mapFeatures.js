@@ -23,14 +23,12 @@ function createPointFeature(point, properties) {
 export function createPinCollection(pins) {
   return {
     type: "FeatureCollection",
-    features: pins
-      .filter(hasCoordinates)
-      .map((pin) =>
-        createPointFeature(pin, {
-          id: pin.id,
-          category: pin.category ?? "accent",
-        }),
-      ),
+    features: pins.filter(hasCoordinates).map((pin) =>
+      createPointFeature(pin, {
+        id: pin.id,
+        category: pin.category ?? "accent",
+      }),
+    ),
   };
 }
 

@@ -18,11 +18,9 @@ export function createTokenErrorHandler({ logger }) {
     const defaultErrorCode = isTransient
       ? "temporarily_unavailable"
       : "invalid_request";
-    response
-      .status(status)
-      .json({
-        error: errorCode ?? defaultErrorCode,
-        error_description: message,
-      });
+    response.status(status).json({
+      error: errorCode ?? defaultErrorCode,
+      error_description: message,
+    });
   };
 }

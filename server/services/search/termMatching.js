@@ -94,16 +94,12 @@ export function findWholeNameMatches(miniSearch, joinedQuery) {
     ...buildFuzzyQueries(joinedQuery, fields, maxEditCount),
   ];
   return new Map(
-    miniSearch
-      .search({ queries })
-      .map(({ id, score, terms }) => [
-        id,
-        {
-          score,
-          cost: WHOLE_NAME_COSTS[
-            terms.includes(joinedQuery) ? "exact" : "fuzzy"
-          ],
-        },
-      ]),
+    miniSearch.search({ queries }).map(({ id, score, terms }) => [
+      id,
+      {
+        score,
+        cost: WHOLE_NAME_COSTS[terms.includes(joinedQuery) ? "exact" : "fuzzy"],
+      },
+    ]),
   );
 }
