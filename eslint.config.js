@@ -53,7 +53,7 @@ export default [
     },
     rules: {
       eqeqeq: ["error", "smart"],
-      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-cycle": "error",
       "no-unused-vars": [
         "error",
         { argsIgnorePattern: "^_", ignoreRestSiblings: true },
