@@ -4,7 +4,7 @@ import { useCallback, useMemo, useState } from "react";
 
 import { changeStatuses } from "../stores/editorEntries.js";
 import { showSnackbar } from "../stores/snackbarStore.js";
-import { applyRefusals, collectRefusals } from "../utils/editor/refusals.js";
+import { applyFailures, indexFailures } from "../utils/editor/bulkFailures.js";
 import { getBulkConfirmation } from "../utils/editor/saveMessages.js";
 import { formatEntryCount } from "../utils/editor/entryText.js";
 
@@ -12,10 +12,10 @@ import { formatEntryCount } from "../utils/editor/entryText.js";
 export function useBulkStatus(shownRows, confirm) {
   const [selectedIds, setSelectedIds] = useState(() => new Set());
   const [pendingStatus, setPendingStatus] = useState(null);
-  const [refusals, setRefusals] = useState(() => new Map());
+  const [failuresById, setFailuresById] = useState(() => new Map());
   const rows = useMemo(
-    () => applyRefusals(shownRows, refusals),
-    [shownRows, refusals],
+    () => applyFailures(shownRows, failuresById),
+    [shownRows, failuresById],
   );
   const selectedRows = useMemo(
     () => shownRows.filter((row) => selectedIds.has(row.entry.id)),
@@ -39,7 +39,7 @@ export function useBulkStatus(shownRows, confirm) {
   }
 
   function reportResult(status, failures) {
-    setRefusals(collectRefusals(selectedRows, failures));
+    setFailuresById(indexFailures(selectedRows, failures));
     setSelectedIds(new Set());
     const changedCount = selectedRows.length - failures.length;
     if (changedCount > 0) {

@@ -5,7 +5,7 @@ import { useCallback, useEffect, useState } from "react";
 import { SECOND_MS } from "../constants/time.js";
 import {
   getCameraStatus,
-  getCameraStatusAfterRefusal,
+  getCameraStatusAfterDenial,
   requestCameraPermission,
 } from "../services/cameraAccess.js";
 
@@ -31,7 +31,7 @@ export function useCameraAccess(isActive) {
       return undefined;
     }
     const intervalId = setInterval(
-      () => getCameraStatusAfterRefusal().then(setStatus, reportFailure),
+      () => getCameraStatusAfterDenial().then(setStatus, reportFailure),
       SECOND_MS,
     );
     return () => clearInterval(intervalId);

@@ -17,12 +17,12 @@ export async function getCameraStatus() {
 }
 
 /** Like `getCameraStatus`, with "refused" in place of "prompt", so that only a tap prompts again. */
-export async function getCameraStatusAfterRefusal() {
+export async function getCameraStatusAfterDenial() {
   const status = await getCameraStatus();
   return status === "prompt" ? "refused" : status;
 }
 
 export async function requestCameraPermission() {
   const { granted } = await Camera.requestCameraPermissionsAsync();
-  return granted ? "granted" : getCameraStatusAfterRefusal();
+  return granted ? "granted" : getCameraStatusAfterDenial();
 }

@@ -45,13 +45,13 @@ export default function ContentList({
   );
   const { confirm, sheetProps } = useConfirmation();
   const bulk = useBulkStatus(shownRows, confirm);
-  const refusedCount = bulk.rows.filter((row) => row.refusalMessage).length;
+  const failedCount = bulk.rows.filter((row) => row.failureMessage).length;
   const clearFilters = () => setFilters(NO_FILTERS);
 
   const listRef = useRef(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [appliedFilters, refusedCount]);
+  }, [appliedFilters, failedCount]);
 
   const getActionProps = (verb, status, onPress) => ({
     label: `${verb} ${bulk.selectedCount.toLocaleString("en-US")}`,
@@ -96,11 +96,11 @@ export default function ContentList({
                 style={styles.banner}
               />
             )}
-            {refusedCount > 0 && (
+            {failedCount > 0 && (
               <Banner
                 tone="danger"
                 icon="alert-circle"
-                message={`${formatEntryCount(refusedCount)} couldn't be changed. See why below.`}
+                message={`${formatEntryCount(failedCount)} couldn't be changed. See why below.`}
                 style={styles.banner}
               />
             )}

@@ -68,8 +68,8 @@ function ContentRow({ row, isSelected, onToggle, onOpen }) {
               </Typography>
             )}
           </View>
-          {row.refusalMessage && (
-            <Hint color={palette.danger}>{row.refusalMessage}</Hint>
+          {row.failureMessage && (
+            <Hint color={palette.danger}>{row.failureMessage}</Hint>
           )}
         </View>
       </Touchable>

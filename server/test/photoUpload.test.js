@@ -43,7 +43,7 @@ describe("POST /photos", () => {
     return sharp(body);
   }
 
-  async function expectRefusal(request, status, expectedText) {
+  async function expectRejection(request, status, expectedText) {
     const filesBefore = await listMediaFiles(api.settings);
     const { body } = await request.expect(status);
     expect(body.message).to.include(expectedText);
@@ -59,7 +59,7 @@ describe("POST /photos", () => {
 
     it(`refuses a truncated ${format}`, async () => {
       const buffer = await encodeImage();
-      await expectRefusal(
+      await expectRejection(
         uploadBuffer(buffer.subarray(0, -40)),
         422,
         "damaged",
@@ -111,7 +111,7 @@ describe("POST /photos", () => {
     "a GIF": () => createTestImage().gif().toBuffer(),
   })) {
     it(`refuses ${name} labeled as a JPEG`, async () => {
-      await expectRefusal(
+      await expectRejection(
         uploadBuffer(await createBuffer()),
         415,
         "JPEG, PNG, WebP or HEIC",
@@ -123,7 +123,7 @@ describe("POST /photos", () => {
     const request = api.editor
       .post("/photos")
       .attach("image", await ENCODERS.JPEG(), "photo.jpg");
-    await expectRefusal(request, 400, '"photo"');
+    await expectRejection(request, 400, '"photo"');
   });
 
   it("refuses a multipart body that ends early", async () => {
@@ -133,7 +133,7 @@ describe("POST /photos", () => {
       .send(
         '--part\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\nabc',
       );
-    await expectRefusal(request, 400, '"photo"');
+    await expectRejection(request, 400, '"photo"');
   });
 
   it("accepts exactly 25 MB", async () => {
@@ -144,14 +144,14 @@ describe("POST /photos", () => {
 
   it("refuses one byte over 25 MB", async () => {
     const buffer = Buffer.concat([await ENCODERS.JPEG()], MAX_PHOTO_BYTES + 1);
-    await expectRefusal(uploadBuffer(buffer), 413, "25 MB");
+    await expectRejection(uploadBuffer(buffer), 413, "25 MB");
   });
 
   it("refuses a declared length far over the limit without waiting for the body", async () => {
     const request = api.editor
       .post("/photos")
       .set({ Connection: "keep-alive", "Content-Length": 2 * MAX_PHOTO_BYTES });
-    await expectRefusal(request, 413, "25 MB");
+    await expectRejection(request, 413, "25 MB");
   });
 
   it("accepts exactly 110 megapixels", async () => {
@@ -159,7 +159,7 @@ describe("POST /photos", () => {
   });
 
   it("refuses one row over 110 megapixels", async () => {
-    await expectRefusal(
+    await expectRejection(
       uploadBuffer(await createGrayJpeg(11_000, 10_001)),
       413,
       "110 megapixels",

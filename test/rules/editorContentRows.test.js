@@ -10,7 +10,10 @@ import {
   getVisibilityHint,
 } from "../../utils/editor/contentRows.js";
 import { describeDeletionEffects } from "../../utils/editor/deletionEffects.js";
-import { applyRefusals, collectRefusals } from "../../utils/editor/refusals.js";
+import {
+  applyFailures,
+  indexFailures,
+} from "../../utils/editor/bulkFailures.js";
 import {
   filterSuggestions,
   rankByFrequency,
@@ -83,21 +86,21 @@ describe("content rows", () => {
   });
 });
 
-describe("refusals of a bulk status change", () => {
+describe("failures of a bulk status change", () => {
   const rows = buildContentRows(ENTRIES_BY_KIND);
-  const refusals = collectRefusals(rows, [{ id: "diner", message: "Why." }]);
+  const failuresById = indexFailures(rows, [{ id: "diner", message: "Why." }]);
 
   it("moves a refused row to the front, with its message", () => {
-    expect(applyRefusals(rows, refusals)[0]).to.nested.include({
+    expect(applyFailures(rows, failuresById)[0]).to.nested.include({
       "entry.id": "diner",
-      refusalMessage: "Why.",
+      failureMessage: "Why.",
     });
   });
 
   it("drops the message once the entry has been edited", () => {
     const updatedAt = "2027-02-01T00:00:00.000Z";
     const editedRows = [{ entry: buildEntry("diner", { updatedAt }) }];
-    expect(applyRefusals(editedRows, refusals)).to.deep.equal(editedRows);
+    expect(applyFailures(editedRows, failuresById)).to.deep.equal(editedRows);
   });
 });
 

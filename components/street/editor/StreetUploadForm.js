@@ -23,7 +23,7 @@ import FormSection from "../../editor/FormSection.js";
 import PinField from "../../editor/PinField.js";
 import UploadProgress from "../../editor/UploadProgress.js";
 
-const FILE_REFUSAL_STATUSES = [413, 415, 422];
+const FILE_ERROR_STATUSES = [413, 415, 422];
 const PIN_DEFINITION = {
   schema: STREET_IMAGE_SCHEMA.pick({ lat: true, lng: true }),
   fields: PIN_FIELDS,
@@ -102,7 +102,7 @@ export default function StreetUploadForm({ onUploaded }) {
           label: error && !needsPin ? "Try again" : "Upload",
           isBusy: isUploading,
           isDisabled:
-            FILE_REFUSAL_STATUSES.includes(error?.status) && !error.fields,
+            FILE_ERROR_STATUSES.includes(error?.status) && !error.fields,
           onPress: () =>
             needsPin
               ? submitForm("draft", upload.retryUpload)
