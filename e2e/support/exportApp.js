@@ -2,7 +2,7 @@
 
 import { execFileSync } from "node:child_process";
 import { mkdirSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { availableParallelism, tmpdir } from "node:os";
 import path from "node:path";
 
 import { API_ORIGIN, APP_ORIGIN } from "./addresses.js";
@@ -32,6 +32,7 @@ export function exportApp(entry, platform, extraArguments = []) {
       "export",
       "--platform",
       platform,
+      `--max-workers=${availableParallelism()}`,
       ...extraArguments,
       "--output-dir",
       outputDirectory,
