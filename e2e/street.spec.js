@@ -122,6 +122,16 @@ test.describe("on a panorama", () => {
     await expectSignColor(page, "red");
   });
 
+  test("closing the viewer releases its WebGL context", async ({ page }) => {
+    const glContext = await page
+      .locator(".psv-canvas")
+      .evaluateHandle((canvas) => canvas.getContext("webgl2"));
+    await getButton(page, "Close Street View").click();
+    await expect
+      .poll(() => glContext.evaluate((context) => context.isContextLost()))
+      .toBe(true);
+  });
+
   test("the zoom button undoes a pinch", async ({ page }) => {
     const initialWidth = await measureRedWidth(page);
     await spreadFingers(page);

@@ -1,5 +1,6 @@
 // A small framed map with one pin. With `onPick` it can be panned, and a tap reports `{ lat, lng }`.
 
+import { useIsFocused } from "@react-navigation/native";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 
@@ -22,18 +23,22 @@ export default function PinMap({
     () => ({ center: { lat, lng }, zoom }),
     [lat, lng, zoom],
   );
+  // A covered screen gives up its map, which holds a GL context.
+  const isFocused = useIsFocused();
   return (
     <Card style={[styles.frame, { height }]}>
-      <MapSurface
-        label={label}
-        selectedPin={pin}
-        origin={origin}
-        camera={camera}
-        isCompact
-        isInteractive={Boolean(onPick)}
-        onPress={onPick}
-        onLongPress={onLongPress}
-      />
+      {isFocused && (
+        <MapSurface
+          label={label}
+          selectedPin={pin}
+          origin={origin}
+          camera={camera}
+          isCompact
+          isInteractive={Boolean(onPick)}
+          onPress={onPick}
+          onLongPress={onLongPress}
+        />
+      )}
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { EquirectangularTilesAdapter } from "@photo-sphere-viewer/equirectangula
 import { palette } from "../../../theme/palette.js";
 import { getTurnDegrees, RADIANS_PER_DEGREE } from "../../../utils/geo.js";
 import { clampDirection } from "../../../utils/streetCamera.js";
+import { releaseContext } from "./webGl.js";
 
 // Photo Sphere Viewer's fields of view are vertical.
 const MIN_FIELD_OF_VIEW_DEGREES = 25;
@@ -212,6 +213,10 @@ export function createPanoramaRenderer(container, { onDoubleTap }) {
       viewer.zoomIn(stepCount * ZOOM_STEP_PERCENT);
     },
 
-    destroy: () => viewer.destroy(),
+    destroy() {
+      const canvas = container.querySelector(".psv-canvas");
+      viewer.destroy();
+      releaseContext(canvas);
+    },
   };
 }

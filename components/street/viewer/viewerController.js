@@ -5,6 +5,7 @@ import { normalizeDegrees } from "../../../utils/geo.js";
 import { createFlatRenderer } from "./flatRenderer.js";
 import { createPanoramaRenderer } from "./panoramaRenderer.js";
 import { createDownloadWatcher, createPreviewLoader } from "./previewLoader.js";
+import { isWebGlAvailable } from "./webGl.js";
 
 const RENDERER_FACTORIES = {
   panorama: createPanoramaRenderer,
@@ -12,10 +13,6 @@ const RENDERER_FACTORIES = {
 };
 
 const CENTER_VIEW = { heading: 0, pitch: 0 };
-
-function isWebGlAvailable() {
-  return Boolean(document.createElement("canvas").getContext("webgl2"));
-}
 
 /** Calls `onIncomplete(imageId)` when a tile or a full photo fails to load. */
 export function createViewerController(
