@@ -119,3 +119,16 @@ test("offline, a deal ends at city midnight while its code stays available", asy
   await locateButton(page, "Show code").click();
   await expect(page.getByText(deal.code)).toBeVisible();
 });
+
+test("the browser's Back button closes an open sheet", async ({
+  page,
+  guide,
+}) => {
+  await guide.addDeal({ listingId });
+  await page.goto("/");
+  await page.getByRole("tab", { name: "Deals" }).click();
+  await locateButton(page, "Redeem").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toBeHidden();
+});

@@ -1,5 +1,7 @@
 // A modal bottom sheet. Android's back button, Escape and a tap outside close it.
 
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect } from "react";
 import {
   KeyboardAvoidingView,
   Modal,
@@ -26,6 +28,15 @@ export default function Sheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+
+  // A Modal would otherwise stay on top of the next screen.
+  useEffect(
+    () =>
+      isVisible ? navigation?.addListener("blur", () => onClose()) : undefined,
+    [isVisible, navigation, onClose],
+  );
+
   if (!isVisible) {
     return null;
   }
