@@ -127,3 +127,10 @@ test("open results gain a new listing with the next poll", async ({
   await page.clock.fastForward("01:00");
   await expect(page.getByRole("main").getByText("Pelican Inn")).toBeVisible();
 });
+
+test("keeps the text after a reload", async ({ page }) => {
+  await openSearch(page, "a&b");
+  await expect(page).toHaveURL("/search?q=a%26b");
+  await page.reload();
+  await expect(page.getByRole("searchbox")).toHaveValue("a&b");
+});

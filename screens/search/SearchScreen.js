@@ -1,6 +1,6 @@
 // Searches places and events as the visitor types.
 
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 
 import Screen from "../../components/common/Screen.js";
@@ -10,9 +10,15 @@ import SearchSuggestions from "../../components/search/SearchSuggestions.js";
 import { usePositionRequest } from "../../hooks/useOrigin.js";
 import { spacing } from "../../theme/tokens.js";
 
-export default function SearchScreen({ navigation }) {
-  const [text, setText] = useState("");
+export default function SearchScreen({ navigation, route }) {
+  const [text, setText] = useState(String(route.params?.q ?? ""));
   usePositionRequest();
+
+  // Keeps the text in the link, so that it survives a reload.
+  useEffect(
+    () => navigation.setParams({ q: text || undefined }),
+    [navigation, text],
+  );
 
   function openEntry(routeName, { id }) {
     Keyboard.dismiss();
