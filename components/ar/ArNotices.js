@@ -14,11 +14,10 @@ import { SETTINGS_ACTION } from "./settingsAction.js";
 
 const RETURN_ACTION = {
   label: "Return to my location",
-
   onPress: returnToDeviceOrigin,
 };
 
-function OriginNotice({ isCameraMode, isPreviewing }) {
+function OriginNotice({ isCameraMode, isPreviewing, onMoveTo }) {
   const { mode, label, notice } = useOrigin();
   if (isPreviewing) {
     return (
@@ -31,7 +30,11 @@ function OriginNotice({ isCameraMode, isPreviewing }) {
   if (mode !== "virtual") {
     return null;
   }
-  const action = notice === "denied" ? SETTINGS_ACTION : RETURN_ACTION;
+  const noticeActions = {
+    denied: SETTINGS_ACTION,
+    far: { label: "Move to…", onPress: onMoveTo },
+  };
+  const action = notice ? noticeActions[notice] : RETURN_ACTION;
   const reasons = {
     denied: isCameraMode
       ? "Location is off, so labels don't match your street."
@@ -75,6 +78,7 @@ export default function ArNotices({
   isCameraMode,
   isPreviewing,
   isCompassPoor,
+  onMoveTo,
 }) {
   const target = useListing(targetId);
   const isTargetMissing =
@@ -83,7 +87,11 @@ export default function ArNotices({
     <>
       {isTargetMissing && <Banner message="That place isn't on the map." />}
       <AccuracyNotice position={position} isCompassPoor={isCompassPoor} />
-      <OriginNotice isCameraMode={isCameraMode} isPreviewing={isPreviewing} />
+      <OriginNotice
+        isCameraMode={isCameraMode}
+        isPreviewing={isPreviewing}
+        onMoveTo={onMoveTo}
+      />
     </>
   );
 }

@@ -113,6 +113,7 @@ export default function ArScene({
             isCameraMode={isCameraMode}
             isPreviewing={fixProblem !== null}
             isCompassPoor={isCompassPoor}
+            onMoveTo={onMoveTo}
           />
         }
         onFreeAreaLayout={createLayoutHandler(setBounds)}
