@@ -8,8 +8,8 @@ import { applyFailures, indexFailures } from "../utils/editor/bulkFailures.js";
 import { getBulkConfirmation } from "../utils/editor/saveMessages.js";
 import { formatEntryCount } from "../utils/editor/entryText.js";
 
-/** `confirm` comes from `useConfirmation`. The returned `rows` are `shownRows` with the refused ones first. */
-export function useBulkStatus(shownRows, confirm) {
+/** `requestConfirmation` comes from `useConfirmation`. The returned `rows` are `shownRows` with the refused ones first. */
+export function useBulkStatus(shownRows, requestConfirmation) {
   const [selectedIds, setSelectedIds] = useState(() => new Set());
   const [pendingStatus, setPendingStatus] = useState(null);
   const [failuresById, setFailuresById] = useState(() => new Map());
@@ -50,7 +50,7 @@ export function useBulkStatus(shownRows, confirm) {
   async function changeSelection(status) {
     const entries = selectedRows.map((row) => row.entry);
     const confirmation = getBulkConfirmation(entries, status);
-    if (confirmation && !(await confirm(confirmation))) {
+    if (confirmation && !(await requestConfirmation(confirmation))) {
       return;
     }
     setPendingStatus(status);

@@ -2,13 +2,13 @@
 
 import { useEffect, useState } from "react";
 
-/** `confirm(props)` opens the sheet and resolves to the answer. Spread `sheetProps` on one ConfirmSheet. */
+/** `requestConfirmation(props)` opens the sheet and resolves to the answer. Spread `sheetProps` on one ConfirmSheet. */
 export function useConfirmation() {
   const [request, setRequest] = useState(null);
   // A request that is replaced or unmounted resolves as declined.
   useEffect(() => () => request?.resolve(false), [request]);
 
-  function confirm(props) {
+  function requestConfirmation(props) {
     return new Promise((resolve) => setRequest({ props, resolve }));
   }
 
@@ -23,5 +23,5 @@ export function useConfirmation() {
     onConfirm: () => resolveRequest(true),
     onCancel: () => resolveRequest(false),
   };
-  return { confirm, sheetProps };
+  return { requestConfirmation, sheetProps };
 }

@@ -39,7 +39,7 @@ async function fetchDeletionMessage(kind, entry) {
 export function useEntryActions({
   definition,
   initialEntry,
-  confirm,
+  requestConfirmation,
   onFinish,
 }) {
   const { kind } = definition;
@@ -96,7 +96,7 @@ export function useEntryActions({
       fields,
       Date.now(),
     );
-    if (confirmation && !(await confirm(confirmation))) {
+    if (confirmation && !(await requestConfirmation(confirmation))) {
       return;
     }
     try {
@@ -148,7 +148,7 @@ export function useEntryActions({
   }
 
   async function confirmAndDelete() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Delete this ${noun}?`,
       message: await fetchDeletionMessage(kind, storedEntry),
       confirmLabel: `Delete ${noun}`,

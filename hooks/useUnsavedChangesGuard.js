@@ -8,12 +8,12 @@ function preventUnload(event) {
   event.preventDefault();
 }
 
-/** `confirm` comes from `useConfirmation`. */
-export function useUnsavedChangesGuard(hasUnsavedChanges, confirm) {
+/** `requestConfirmation` comes from `useConfirmation`. */
+export function useUnsavedChangesGuard(hasUnsavedChanges, requestConfirmation) {
   const navigation = useNavigation();
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const shouldDiscard = await confirm({
+    const shouldDiscard = await requestConfirmation({
       title: "Leave without saving?",
       message: "Your changes haven't been saved.",
       confirmLabel: "Discard changes",

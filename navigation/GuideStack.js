@@ -33,7 +33,6 @@ export default function GuideStack() {
           key={name}
           name={name}
           component={component}
-
           options={options}
         />
       ))}

@@ -43,8 +43,8 @@ export default function ContentList({
     () => filterContentRows(rows, appliedFilters),
     [rows, appliedFilters],
   );
-  const { confirm, sheetProps } = useConfirmation();
-  const bulk = useBulkStatus(shownRows, confirm);
+  const { requestConfirmation, sheetProps } = useConfirmation();
+  const bulk = useBulkStatus(shownRows, requestConfirmation);
   const failedCount = bulk.rows.filter((row) => row.failureMessage).length;
   const clearFilters = () => setFilters(NO_FILTERS);
 

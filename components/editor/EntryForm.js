@@ -22,19 +22,22 @@ import RemovalActions from "./RemovalActions.js";
 export default function EntryForm({ definition, initialEntry, children }) {
   const navigation = useNavigation();
   const [isFinished, setIsFinished] = useState(false);
-  const { confirm, sheetProps } = useConfirmation();
+  const { requestConfirmation, sheetProps } = useConfirmation();
   const { scrollViewRef, contentRef, scrollToView } = useFormScroll();
   const { form, storedEntry, pendingAction, ...actions } = useEntryActions({
     definition,
     initialEntry,
-    confirm,
+    requestConfirmation,
     onFinish(message) {
       showSnackbar(message);
       setIsFinished(true);
     },
   });
 
-  useUnsavedChangesGuard(form.formState.isDirty && !isFinished, confirm);
+  useUnsavedChangesGuard(
+    form.formState.isDirty && !isFinished,
+    requestConfirmation,
+  );
   // Navigates in an effect, after the render that releases the guard.
   useEffect(() => {
     if (isFinished) {

@@ -30,15 +30,15 @@ describe("the sync clock", () => {
 
   it("serves an unchanged poll with one query", async () => {
     const sync = await startSyncClient(api.visitor, "deals");
-    expect(await countQueries(sync.poll)).to.equal(1);
+    expect(await countQueries(sync.pollChanges)).to.equal(1);
   });
 
   it("serves a delta that another phone has fetched with one query", async () => {
     const firstPhone = await startSyncClient(api.visitor, "listings");
     const secondPhone = await startSyncClient(api.visitor, "listings");
     await api.editor.createEntry("listings");
-    await firstPhone.poll();
-    expect(await countQueries(secondPhone.poll)).to.equal(1);
+    await firstPhone.pollChanges();
+    expect(await countQueries(secondPhone.pollChanges)).to.equal(1);
   });
 
   it("serves reads while more saves wait for it than the pool has connections", async () => {
@@ -67,7 +67,7 @@ describe("the sync clock", () => {
 
     await runWithLock(api.settings.databaseUrl, LOCK_CLOCK_SQL, async () => {
       await delay(Date.parse(endsAt) + 10 - Date.now());
-      await sync.poll();
+      await sync.pollChanges();
       expect(sync.entries.size).to.equal(0);
       expect((await api.visitor.get("/events")).body.items).to.deep.equal([]);
     });
@@ -100,7 +100,7 @@ describe("a deal's dates", () => {
       for (const boundaryMs of [startsAt, endsAt].map(Date.parse)) {
         for (const offsetMs of [-1, 0]) {
           await setClock(new Date(boundaryMs + offsetMs));
-          await sync.poll();
+          await sync.pollChanges();
           visibility.push(sync.entries.has(deal.id));
         }
       }

@@ -108,7 +108,7 @@ export function drawPottedPlant(x, y, scale) {
 }
 
 /** Draws a tiled hip roof whose eaves rest on a wall that starts at (`x`, `y`). */
-export function drawRoof(x, y, width) {
+function drawRoof(x, y, width) {
   return [
     svg.drawRect(x, y, width, 4, colors.SHADOW),
     svg.fillPath(`M${x - 7} ${y}l13-16h${width - 12}l13 16z`, colors.CLAY),

@@ -10,7 +10,7 @@ import {
 import { SAMPLE_JUNCTION, SAMPLE_LISTINGS } from "../listings.js";
 import { SHOPFRONT_LISTINGS } from "../listings/shopfronts.js";
 
-export const SCENE_BEARING_DEGREES = 312;
+const SCENE_BEARING_DEGREES = 312;
 export const PANORAMA_WIDTH_PIXELS = 5120;
 export const CAMERA_HEIGHT_METERS = 2.2;
 export const SAMPLE_CREDIT = "Illustration by Paseo";

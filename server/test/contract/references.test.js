@@ -45,7 +45,7 @@ for (const storageType of STORAGE_TYPES) {
     })) {
       it(`${action} the listing removes its deal from a synced phone`, async () => {
         await hideListing();
-        expect(await dealSync.poll()).to.deep.equal({
+        expect(await dealSync.pollChanges()).to.deep.equal({
           items: [],
           removedIds: [deal.id],
         });
@@ -53,7 +53,7 @@ for (const storageType of STORAGE_TYPES) {
 
       it(`${action} the listing unlinks its event without moving updatedAt`, async () => {
         await hideListing();
-        expect(await eventSync.poll()).to.deep.equal({
+        expect(await eventSync.pollChanges()).to.deep.equal({
           items: [{ ...event, venueListingId: null }],
           removedIds: [],
         });
@@ -62,10 +62,10 @@ for (const storageType of STORAGE_TYPES) {
 
     it("restores the deal and the venue link when the listing is published again", async () => {
       await setListingStatus("archived");
-      await Promise.all([dealSync.poll(), eventSync.poll()]);
+      await Promise.all([dealSync.pollChanges(), eventSync.pollChanges()]);
       await setListingStatus("published");
-      expect((await dealSync.poll()).items).to.deep.equal([deal]);
-      expect((await eventSync.poll()).items).to.deep.equal([event]);
+      expect((await dealSync.pollChanges()).items).to.deep.equal([deal]);
+      expect((await eventSync.pollChanges()).items).to.deep.equal([event]);
     });
 
     it("deletes the listing's deals for editors too", async () => {

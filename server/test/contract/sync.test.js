@@ -85,24 +85,24 @@ for (const storageType of STORAGE_TYPES) {
       });
 
       it("is empty when nothing changed", async () => {
-        expect(await sync.poll()).to.deep.equal(EMPTY_DELTA);
+        expect(await sync.pollChanges()).to.deep.equal(EMPTY_DELTA);
       });
 
       it("carries an edit once", async () => {
         const updated = await api.editor.updateEntry("listings", listing, {
           name: "Renamed",
         });
-        expect(await sync.poll()).to.deep.equal({
+        expect(await sync.pollChanges()).to.deep.equal({
           items: [updated],
           removedIds: [],
         });
-        expect(await sync.poll()).to.deep.equal(EMPTY_DELTA);
+        expect(await sync.pollChanges()).to.deep.equal(EMPTY_DELTA);
       });
 
       it("removes an entry that was unpublished and then deleted", async () => {
         await api.editor.updateEntry("listings", listing, { status: "draft" });
         await api.editor.deleteEntry("listings", listing);
-        expect(await sync.poll()).to.deep.equal({
+        expect(await sync.pollChanges()).to.deep.equal({
           items: [],
           removedIds: [listing.id],
         });
@@ -113,7 +113,7 @@ for (const storageType of STORAGE_TYPES) {
           "listings",
           await api.editor.createEntry("listings"),
         );
-        expect((await sync.poll()).items).to.deep.equal([]);
+        expect((await sync.pollChanges()).items).to.deep.equal([]);
       });
 
       it("keeps an entry that was archived and then published", async () => {
@@ -123,7 +123,7 @@ for (const storageType of STORAGE_TYPES) {
         const published = await api.editor.updateEntry("listings", archived, {
           status: "published",
         });
-        expect(await sync.poll()).to.deep.equal({
+        expect(await sync.pollChanges()).to.deep.equal({
           items: [published],
           removedIds: [],
         });
@@ -132,7 +132,7 @@ for (const storageType of STORAGE_TYPES) {
       it("keeps an entry that was deleted and created again with its id", async () => {
         await api.editor.deleteEntry("listings", listing);
         const recreated = await api.editor.createEntry("listings", listing);
-        expect(await sync.poll()).to.deep.equal({
+        expect(await sync.pollChanges()).to.deep.equal({
           items: [recreated],
           removedIds: [],
         });
@@ -144,7 +144,7 @@ for (const storageType of STORAGE_TYPES) {
           "listings",
           await api.editor.createEntry("listings", { status: "draft" }),
         );
-        expect(await sync.poll()).to.deep.equal(EMPTY_DELTA);
+        expect(await sync.pollChanges()).to.deep.equal(EMPTY_DELTA);
       });
 
       for (const query of [
@@ -169,16 +169,16 @@ for (const storageType of STORAGE_TYPES) {
         startsAt: new Date(endMs - DAY_MS).toISOString(),
         endsAt: new Date(endMs).toISOString(),
       });
-      await sync.poll();
+      await sync.pollChanges();
       expect(await fetchIds("events")).to.include(event.id);
 
       await delay(endMs + 10 - Date.now());
 
-      expect(await sync.poll()).to.deep.equal({
+      expect(await sync.pollChanges()).to.deep.equal({
         items: [],
         removedIds: [event.id],
       });
-      expect(await sync.poll()).to.deep.equal(EMPTY_DELTA);
+      expect(await sync.pollChanges()).to.deep.equal(EMPTY_DELTA);
       expect(await fetchIds("events")).not.to.include(event.id);
     });
   });

@@ -114,9 +114,9 @@ describe("a database outage", () => {
 
       expect(statuses).to.include(503);
       expect([200, 201, 503]).to.include.members([...statuses]);
-      expect((await sync.poll()).items.map(({ id }) => id)).to.have.members(
-        savedIds,
-      );
+      expect(
+        (await sync.pollChanges()).items.map(({ id }) => id),
+      ).to.have.members(savedIds);
     });
   });
 });

@@ -96,11 +96,11 @@ describe("two server processes", () => {
     }).finally(() => {
       isWriting = false;
     });
-    const pollers = syncClients.map(async ({ poll }) => {
+    const pollers = syncClients.map(async ({ pollChanges }) => {
       while (isWriting) {
-        await poll();
+        await pollChanges();
       }
-      await poll();
+      await pollChanges();
     });
     await Promise.all([writers, ...pollers]);
 

@@ -29,12 +29,12 @@ export function createEditorClient(target, token) {
   });
 }
 
-/** Fetches the whole list of `kind` into the Map `entries`. `poll()` applies the next delta and returns it. */
+/** Fetches the whole list of `kind` into the Map `entries`. `pollChanges()` applies the next delta and returns it. */
 export async function startSyncClient(client, kind) {
   const entries = new Map();
   let updatedSince;
 
-  async function poll() {
+  async function pollChanges() {
     const { body } = await client
       .get(`/${kind}`)
       .query({ updatedSince })
@@ -45,6 +45,6 @@ export async function startSyncClient(client, kind) {
     return { items: body.items, removedIds: body.removedIds };
   }
 
-  await poll();
-  return { entries, poll };
+  await pollChanges();
+  return { entries, pollChanges };
 }

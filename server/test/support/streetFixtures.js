@@ -11,7 +11,7 @@ import { addGeotags } from "../../../dev/sample/street/geotagging.js";
 import { getTurnDegrees } from "../../../utils/geo.js";
 import { ingestStreetPhoto } from "../../services/street/photoPipeline.js";
 
-export const SIGN_COLORS = {
+const SIGN_COLORS = {
   red: [255, 0, 0],
   green: [0, 255, 0],
   blue: [0, 0, 255],
