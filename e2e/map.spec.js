@@ -85,6 +85,22 @@ test.describe("without location permission", () => {
     geolocation: { latitude: 34.44, longitude: -119.8 },
   });
 
+  test("the offline message clears the header on a small phone", async ({
+    page,
+    context,
+    guide,
+  }) => {
+    await guide.addListing();
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.goto("/map?category=dine");
+    await expect(locateText(page, /^1 place$/)).toBeVisible();
+    await context.setOffline(true);
+
+    const titleBox = await locateText(page, "You're offline").boundingBox();
+    const bannerBox = await locateText(page, "Location is off").boundingBox();
+    expect(titleBox.y).toBeGreaterThan(bannerBox.y + bannerBox.height);
+  });
+
   test("acceptance check 10: the map and distances use the city center, with a banner", async ({
     page,
     guide,

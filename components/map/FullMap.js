@@ -79,6 +79,7 @@ export default function FullMap({
         selectedPin={selectedPin}
         routePoints={directions?.points}
         camera={camera}
+        topInset={layout.headerBottom}
         bottomInset={layout.cardHeight}
         onLongPress={setVirtualOrigin}
         {...surfaceProps}

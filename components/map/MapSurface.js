@@ -35,7 +35,7 @@ const STATUSES = {
  * - `pins` are clustered; `selectedPin` is drawn larger on top. Both are `{ id, category, lat, lng }`.
  * - `camera` is `{ center, zoom }` or `{ points, padding }`. Each new object moves the map.
  * - `onPinsPress(ids)` reports one pin, or all that share a coordinate. `onPress` and `onLongPress` report `{ lat, lng }`.
- * - `bottomInset` is the height of whatever covers the bottom of the map.
+ * - `topInset` and `bottomInset` are the heights of whatever covers those edges of the map.
  * - `ref` exposes `zoomBy(zoomDelta)`.
  * - `isCompact` shortens the status messages for a small map.
  */
@@ -46,6 +46,7 @@ export default function MapSurface({
   routePoints,
   isInteractive = true,
   isCompact = false,
+  topInset = 0,
   bottomInset = 0,
   ...canvasProps
 }) {
@@ -117,7 +118,7 @@ export default function MapSurface({
           style={[
             StyleSheet.absoluteFill,
             styles.surface,
-            { paddingBottom: bottomInset },
+            { paddingTop: topInset, paddingBottom: bottomInset },
           ]}
         >
           {isCompact ? (
