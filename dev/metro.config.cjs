@@ -4,13 +4,10 @@ const path = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
 
+const releaseConfig = require("../metro.config.cjs");
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders.push(path.dirname(__dirname));
-// expo-constants inlines the app settings on web, so each set of settings needs its own cache entries.
-config.cacheVersion = JSON.stringify([
-  process.env.EXPO_PUBLIC_API_URL,
-  process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
-  process.env.EXPO_PUBLIC_WEB_URL,
-]);
+config.cacheVersion = releaseConfig.cacheVersion;
 
 module.exports = config;

@@ -1,8 +1,7 @@
 // Runs `expo export` with the test settings and no network access.
 
 import { execFileSync } from "node:child_process";
-import { mkdirSync } from "node:fs";
-import { availableParallelism, tmpdir } from "node:os";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 import { API_ORIGIN, APP_ORIGIN } from "./addresses.js";
@@ -21,9 +20,6 @@ export function getBuildDirectory(entry, platform) {
 
 /** `entry` is "dev" or "release". */
 export function exportApp(entry, platform, extraArguments = []) {
-  // Metro caches inlined settings in the temporary directory, so test builds get one of their own.
-  const cacheDirectory = path.join(tmpdir(), `paseo-${entry}-export`);
-  mkdirSync(cacheDirectory, { recursive: true });
   const outputDirectory = getBuildDirectory(entry, platform);
   execFileSync(
     "npx",
@@ -43,7 +39,6 @@ export function exportApp(entry, platform, extraArguments = []) {
       stdio: ["ignore", "ignore", "inherit"],
       env: {
         ...process.env,
-        TMPDIR: cacheDirectory,
         ...EXPO_OFFLINE_ENVIRONMENT,
         EXPO_PUBLIC_API_URL: API_ORIGIN,
         EXPO_PUBLIC_WEB_URL: APP_ORIGIN,

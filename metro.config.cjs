@@ -1,0 +1,16 @@
+// Metro settings for the release entry point.
+
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// All checkouts on a machine share one transform cache, keyed by relative path and file content. Transformed
+// modules also contain the absolute path of each DOM component and the app settings, so the key needs both.
+config.cacheVersion = JSON.stringify([
+  __dirname,
+  process.env.EXPO_PUBLIC_API_URL,
+  process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
+  process.env.EXPO_PUBLIC_WEB_URL,
+]);
+
+module.exports = config;
