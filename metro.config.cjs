@@ -1,6 +1,14 @@
 // Metro settings for the release entry point.
 
 const { getDefaultConfig } = require("expo/metro-config");
+const { z } = require("zod");
+
+const apiUrlSchema = z.url({ protocol: /^https?$/ });
+if (!apiUrlSchema.safeParse(process.env.EXPO_PUBLIC_API_URL).success) {
+  throw new Error(
+    "EXPO_PUBLIC_API_URL must be the server's http:// or https:// URL. Set it in .env.",
+  );
+}
 
 const config = getDefaultConfig(__dirname);
 

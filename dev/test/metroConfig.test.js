@@ -55,6 +55,16 @@ describe("Metro settings", () => {
     rmSync(otherCheckout, { recursive: true });
   });
 
+  for (const apiUrl of [undefined, "", "api.example.org", "localhost:4000"]) {
+    it(`refuses to build with EXPO_PUBLIC_API_URL=${JSON.stringify(apiUrl)}`, () => {
+      expect(() =>
+        loadCacheVersion(checkout, "metro.config.cjs", {
+          EXPO_PUBLIC_API_URL: apiUrl,
+        }),
+      ).to.throw("Error: EXPO_PUBLIC_API_URL must be");
+    });
+  }
+
   for (const configFile of CONFIG_FILES) {
     describe(configFile, () => {
       let cacheVersion;
