@@ -206,6 +206,11 @@ describe("AR pose smoothing", () => {
     expectPose(outputs.at(-1), { heading: 20 }, 2.7);
   });
 
+  it("lags less than 70 ms in a turn of 10° a second", () => {
+    const outputs = filterHeadings(181, (index) => index / 6);
+    expectPose(outputs.at(-1), { heading: 30 }, 0.7);
+  });
+
   it("converges on a sample that is repeated", () => {
     const outputs = filterHeadings(60, (index) => (index === 0 ? 0 : 180));
     expectPose(outputs.at(-1), { heading: 180 }, 0.1);

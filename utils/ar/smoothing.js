@@ -7,9 +7,9 @@ import * as vec3 from "gl-matrix/cjs/vec3.js";
 import { SECOND_MS } from "../../constants/time.js";
 import { RADIANS_PER_DEGREE } from "../geo.js";
 
-const MIN_CUTOFF_HZ = 0.2;
-const CUTOFF_HZ_PER_DEGREE_PER_SECOND = 0.08;
-const VELOCITY_CUTOFF_HZ = 0.4;
+const MIN_CUTOFF_HZ = 0.3;
+const CUTOFF_HZ_PER_DEGREE_PER_SECOND = 0.25;
+const VELOCITY_CUTOFF_HZ = 0.8;
 
 function getSampleWeight(cutoffHz, elapsedSeconds) {
   const timeConstantSeconds = 1 / (2 * Math.PI * cutoffHz);
@@ -29,6 +29,8 @@ function getAngularVelocity(from, to, elapsedSeconds) {
 /** Returns `filterOrientation(sample, elapsedMs)`. Call it every frame with the latest sample. */
 export function createOrientationFilter() {
   // Filtered as a vector, so that noise in opposite directions cancels instead of adding speed.
+  // Differentiation amplifies noise, and it takes two low-pass stages to tell that from a slow turn.
+  const firstStageVelocity = [0, 0, 0];
   const velocity = [0, 0, 0];
   let previousSample = null;
   let orientation = null;
@@ -40,12 +42,14 @@ export function createOrientationFilter() {
       return orientation;
     }
     const elapsedSeconds = elapsedMs / SECOND_MS;
+    const velocityWeight = getSampleWeight(VELOCITY_CUTOFF_HZ, elapsedSeconds);
     vec3.lerp(
-      velocity,
-      velocity,
+      firstStageVelocity,
+      firstStageVelocity,
       getAngularVelocity(previousSample, sample, elapsedSeconds),
-      getSampleWeight(VELOCITY_CUTOFF_HZ, elapsedSeconds),
+      velocityWeight,
     );
+    vec3.lerp(velocity, velocity, firstStageVelocity, velocityWeight);
     const cutoffHz =
       MIN_CUTOFF_HZ + CUTOFF_HZ_PER_DEGREE_PER_SECOND * vec3.length(velocity);
     const weight = getSampleWeight(cutoffHz, elapsedSeconds);
