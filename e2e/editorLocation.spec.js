@@ -7,6 +7,7 @@ import {
 import {
   fillFields,
   finishForm,
+  locateContentRow,
   locateField,
   openEditor,
   pressButton,
@@ -116,6 +117,23 @@ test("an event does not keep the pin of its previous venue", async ({
   await fillFields(page, { "Find a listing": "pop" });
   await pressButton(page, /^Pop-up/);
   await expect(locateField(page, "Latitude")).toHaveValue("");
+});
+
+test("moving a venue moves its event's pin", async ({
+  page,
+  backend,
+  guide,
+}) => {
+  const venue = await guide.addListing({ name: "Old Hall" });
+  await guide.addEvent({ title: "Recital", venueListingId: venue.id });
+  await openEditor(page, backend);
+  await locateContentRow(page, "Old Hall").click();
+  await fillFields(page, { Latitude: "34.44" });
+  await finishForm(page, "Save changes");
+
+  await expect(locateContentRow(page, "Recital")).not.toContainText("Pin away");
+  await locateContentRow(page, "Recital").click();
+  await expect(locateField(page, "Latitude")).toHaveValue("34.44");
 });
 
 test("the wheel scrolls the form while the pointer is over the map", async ({

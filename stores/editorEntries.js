@@ -58,18 +58,25 @@ export async function applyWrite(kind, { savedEntries = [], deletedId }) {
   syncGuide({ isFullSync: false });
 }
 
+function invalidateEntries(kind) {
+  const { queryKey } = getListQueryOptions(kind);
+  queryClient.invalidateQueries({ queryKey });
+}
+
 export async function saveEntry(kind, entry) {
   await applyWrite(kind, { savedEntries: [await sendEntry(kind, entry)] });
+  if (kind === "listings") {
+    // The server moves the events that are pinned on a moved listing.
+    invalidateEntries("events");
+  }
 }
 
 export async function deleteEntry(kind, id) {
   await sendDeletion(kind, id);
   await applyWrite(kind, { deletedId: id });
   if (kind === "listings") {
-    for (const dependentKind of ["deals", "events"]) {
-      const { queryKey } = getListQueryOptions(dependentKind);
-      queryClient.invalidateQueries({ queryKey });
-    }
+    invalidateEntries("deals");
+    invalidateEntries("events");
   }
 }
 

@@ -3,6 +3,7 @@
 
 import { CONTENT_KINDS } from "../../constants/content.js";
 import { CONTENT_SCHEMAS } from "../../utils/contentSchemas.js";
+import { getDistanceMeters, hasCoordinates } from "../../utils/geo.js";
 import { getPhotoPath } from "../../utils/photoUrls.js";
 import { CONTENT_TABLES } from "../models/contentTables.js";
 import { KIND_RULES } from "./contentKinds.js";
@@ -12,6 +13,8 @@ import { parseInput } from "./parseInput.js";
 const DEPENDENT_KINDS = CONTENT_KINDS.filter(
   (kind) => CONTENT_TABLES[kind].listingField,
 );
+// The form rounds the pin that it copies from a venue.
+const SAME_PIN_TOLERANCE_METERS = 0.2;
 
 function createFieldError(field, message) {
   return new HttpError(422, message, { fields: { [field]: message } });
@@ -128,6 +131,32 @@ async function restampDependents(writer, listingChanges) {
   }
 }
 
+function isSamePin(first, second) {
+  return (
+    [first, second].every(hasCoordinates) &&
+    getDistanceMeters(first, second) <= SAME_PIN_TOLERANCE_METERS
+  );
+}
+
+/** An event pinned on its venue moves with it. An event pinned elsewhere stays. */
+async function moveVenueEvents(writer, listingChanges) {
+  const movedListings = listingChanges.filter(
+    ({ fields, previous }) =>
+      previous &&
+      hasCoordinates(fields) &&
+      (fields.lat !== previous.lat || fields.lng !== previous.lng),
+  );
+  for (const { id, fields, previous } of movedListings) {
+    const events = await findDependentRows(writer, "events", [id]);
+    await restampRows(
+      writer,
+      "events",
+      events.filter((event) => isSamePin(event, previous)),
+      { lat: fields.lat, lng: fields.lng },
+    );
+  }
+}
+
 /** Stores `changes` under the writer's stamp and returns the new rows. */
 export async function saveChanges(writer, kind, changes) {
   const rows = changes.map(({ id, fields, previous }) => ({
@@ -143,6 +172,7 @@ export async function saveChanges(writer, kind, changes) {
   await writer.saveRows(kind, rows);
   if (kind === "listings") {
     await restampDependents(writer, changes);
+    await moveVenueEvents(writer, changes);
   }
   return rows;
 }

@@ -1,4 +1,4 @@
-// How a listing's status and deletion affect its deals and events.
+// How a listing's status, pin and deletion affect its deals and events.
 
 import { randomUUID } from "node:crypto";
 
@@ -106,6 +106,43 @@ for (const storageType of STORAGE_TYPES) {
         .send({ ...event, venueListingId: randomUUID() })
         .expect(422);
       expect(body.fields).to.have.keys("venueListingId");
+    });
+
+    describe("moving the listing", () => {
+      const newPin = { lat: 34.41, lng: -119.69 };
+
+      it("moves an event pinned on it, without moving updatedAt", async () => {
+        await api.editor.updateEntry("listings", listing, newPin);
+        const { items } = await eventSync.pollChanges();
+        expect(items).to.deep.equal([{ ...event, ...newPin }]);
+      });
+
+      it("moves an event whose pin differs only by rounding", async () => {
+        await api.editor.updateEntry("events", event, {
+          lat: event.lat + 5e-7,
+          lng: event.lng + 5e-7,
+        });
+        await api.editor.updateEntry("listings", listing, newPin);
+        const { items } = await eventSync.pollChanges();
+        expect(items[0]).to.include(newPin);
+      });
+
+      it("keeps the pin of an event that is pinned elsewhere", async () => {
+        const updated = await api.editor.updateEntry("events", event, {
+          lat: event.lat + 0.0001,
+        });
+        await api.editor.updateEntry("listings", listing, newPin);
+        expect((await eventSync.pollChanges()).items).to.deep.equal([updated]);
+      });
+
+      it("keeps the event's pin when the listing's pin is removed", async () => {
+        await api.editor.updateEntry("listings", listing, {
+          lat: null,
+          lng: null,
+        });
+        const { body } = await api.editor.get(`/editor/events/${event.id}`);
+        expect(body).to.deep.equal(event);
+      });
     });
 
     describe("bulk status", () => {
