@@ -3,7 +3,9 @@
 import { CITY_CENTER } from "../constants/city.js";
 import {
   createPanorama,
+  createPhoto,
   listMediaFiles,
+  publishPhoto,
 } from "../server/test/support/streetFixtures.js";
 import { EDITOR_EMAIL } from "../server/test/support/testBackend.js";
 import { expectAccessible } from "./support/accessibility.js";
@@ -69,4 +71,28 @@ test("deleting a street image removes its files", async ({ page, backend }) => {
   await page.getByRole("button", { name: "Delete street image" }).click();
   await expect(page.getByText("Street image deleted.")).toBeVisible();
   expect(await listMediaFiles(backend)).toEqual([]);
+});
+
+test("the form explains why a 2:1 photo without GPano is flat", async ({
+  page,
+  backend,
+}) => {
+  const { id } = await publishPhoto(
+    backend,
+    await createPhoto({ point: CITY_CENTER }),
+  );
+  await page.goto(`/editor/street-images/${id}`);
+  await expect(page.getByText("no panorama (GPano) metadata")).toBeVisible();
+});
+
+test("a street image's pin cannot be removed", async ({ page, backend }) => {
+  const { id } = await publishPanorama(backend, {
+    point: CITY_CENTER,
+    shops: [],
+  });
+  await page.goto(`/editor/street-images/${id}`);
+  await expect(
+    page.getByRole("button", { name: "Move the pin" }).first(),
+  ).toBeVisible();
+  await expect(page.getByRole("button", { name: "Remove pin" })).toBeHidden();
 });

@@ -32,3 +32,10 @@ export function formatAttribution(image) {
 export function getDirectionName(bearing) {
   return DIRECTION_NAMES[getCompassPoint(bearing)];
 }
+
+/** Returns null unless `image` is flat and 2:1. Phones also take 2:1 photos, so the shape alone does not prove a sphere. */
+export function getProjectionWarning({ kind, geometry }) {
+  return kind === "flat" && geometry.width === 2 * geometry.height
+    ? "This picture has the shape of a 360° photo but no panorama (GPano) metadata, so it is shown flat. To show it in 360°, add a copy that has the camera's metadata."
+    : null;
+}

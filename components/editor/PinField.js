@@ -28,10 +28,14 @@ const COORDINATE_KEYBOARD = Platform.select({
   android: "numeric",
 });
 
-/** `category` colors the pin. `canImport` adds "Import from open map data" to the lookup. `onPlaceSelect(place)` is optional. */
+/**
+ * `category` colors the pin. `canImport` adds "Import from open map data" to the lookup.
+ * `isRequired` hides "Remove pin". `onPlaceSelect(place)` is optional.
+ */
 export default function PinField({
   category,
   canImport = false,
+  isRequired = false,
   onPlaceSelect,
 }) {
   const setFormValues = useSetFormValues();
@@ -80,6 +84,7 @@ export default function PinField({
         isActive={isMapActive}
         onActiveChange={setIsMapActive}
         onPick={handleMapPick}
+        canRemove={!isRequired}
         onRemove={() => setFormValues({ lat: "", lng: "" })}
         {...camera}
       />

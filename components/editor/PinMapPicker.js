@@ -15,10 +15,12 @@ export default function PinMapPicker({
   pin,
   isActive,
   onActiveChange,
+  canRemove,
   onRemove,
   ...mapProps
 }) {
   const isOffline = useConnectionStore((state) => state.isOffline);
+  const showsRemove = Boolean(pin) && canRemove;
   const activateLabel = pin ? "Move the pin" : "Place the pin";
   return (
     <View>
@@ -48,12 +50,12 @@ export default function PinMapPicker({
           />
         )}
       </View>
-      {(isActive || pin) && (
+      {(isActive || showsRemove) && (
         <View style={styles.caption}>
           <Hint style={styles.hint}>
             {isActive && !isOffline && "Drag the map and tap the spot."}
           </Hint>
-          {pin && <TextButton label="Remove pin" onPress={onRemove} />}
+          {showsRemove && <TextButton label="Remove pin" onPress={onRemove} />}
         </View>
       )}
     </View>

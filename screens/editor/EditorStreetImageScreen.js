@@ -43,7 +43,7 @@ export default function EditorStreetImageScreen({ navigation, route }) {
         title="Where it was taken"
         hint="Put the pin where the camera stood."
       >
-        <PinField />
+        <PinField isRequired />
       </FormSection>
       <FormSection title="Who took it">
         <FormTextField

@@ -14,6 +14,7 @@ import { STREET_IMAGE_SCHEMA } from "../../../utils/streetImageSchema.js";
 import {
   describeStreetImage,
   getDirectionName,
+  getProjectionWarning,
 } from "../../../utils/streetImageText.js";
 import { listMarkedPlaces } from "../../../utils/streetWalk.js";
 import { capitalizeFirst } from "../../../utils/text.js";
@@ -50,12 +51,16 @@ export default function HeadingField() {
     ...listing,
     bearing,
   }));
+  const projectionWarning = getProjectionWarning(entry);
 
   return (
     <FormSection
       title={describeStreetImage(entry)}
       hint="Markers should stand on their places. If they don't, turn the picture until the line is on one of the choices below, then tap that choice."
     >
+      {projectionWarning && (
+        <Banner icon="warning" message={projectionWarning} />
+      )}
       <HeadingPreview
         image={image}
         places={heading === null ? [] : places}

@@ -73,7 +73,7 @@ export default function StreetUploadForm({ onUploaded }) {
               <EntryFormContext
                 value={{ definition: PIN_DEFINITION, scrollToView }}
               >
-                <PinField />
+                <PinField isRequired />
               </EntryFormContext>
             </FormSection>
           )}

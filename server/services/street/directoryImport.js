@@ -5,6 +5,7 @@ import path from "node:path";
 
 import { CITY_NAME } from "../../../constants/city.js";
 import { isInsideCity } from "../../../utils/geo.js";
+import { getProjectionWarning } from "../../../utils/streetImageText.js";
 import { HttpError } from "../httpError.js";
 import { ingestStreetPhoto } from "./photoPipeline.js";
 
@@ -29,15 +30,12 @@ export async function listPhotoPaths(directory) {
 }
 
 function listWarnings(row) {
-  const { width, height } = row.geometry;
   return [
     !isInsideCity(row) &&
       `Its position, ${row.lat.toFixed(5)}, ${row.lng.toFixed(5)}, is outside ${CITY_NAME}.`,
     row.heading === null &&
       "It has no heading, so it shows no markers until an editor turns it.",
-    row.kind === "flat" &&
-      width === 2 * height &&
-      "It has the shape of a 360° photo but no GPano projection, so it is shown flat.",
+    getProjectionWarning(row),
   ].filter(Boolean);
 }
 
