@@ -2,13 +2,15 @@
 
 import { MAX_RESULTS_PER_TYPE } from "../constants/search.js";
 import { countSubcategories, sortByDistance } from "./listingQuery.js";
+import { removeOptionalWords, removeProximityPhrase } from "./searchQuery.js";
 import { foldText } from "./text.js";
 
 function toSearchKey(text) {
   return foldText(text).replaceAll(" ", "").replace(/s$/, "");
 }
 
-function mergeEntries(...entryLists) {
+/** Keeps each entry's first occurrence, up to the result limit. */
+export function mergeEntries(...entryLists) {
   const entriesById = new Map();
   for (const entry of entryLists.flat()) {
     entriesById.set(entry.id, entriesById.get(entry.id) ?? entry);
@@ -21,17 +23,19 @@ function mergeEntries(...entryLists) {
  * Branches with one name, and a subcategory's listings, are nearest first. Events at a named venue are added.
  */
 export function rankSearchResults({ query, results, guide, origin }) {
-  const queryKey = toSearchKey(query);
+  const nameQuery = removeProximityPhrase(query);
+  const nameKey = toSearchKey(nameQuery);
+  const subcategoryKey = toSearchKey(removeOptionalWords(nameQuery));
   const hits = results.listings.flatMap(({ name }) =>
     sortByDistance(
       results.listings.filter((listing) => listing.name === name),
       origin,
     ),
   );
-  const exactHits = hits.filter(({ name }) => toSearchKey(name) === queryKey);
+  const exactHits = hits.filter(({ name }) => toSearchKey(name) === nameKey);
   const subcategories = countSubcategories(guide.listings)
     .map(([subcategory]) => subcategory)
-    .filter((subcategory) => toSearchKey(subcategory) === queryKey);
+    .filter((subcategory) => toSearchKey(subcategory) === subcategoryKey);
   const subcategoryListings = guide.listings.filter(({ subcategory }) =>
     subcategories.includes(subcategory),
   );

@@ -49,6 +49,15 @@ describe("rankSearchResults", () => {
     ).to.deep.equal([nearBranch, farBranch, restaurant]);
   });
 
+  for (const query of ["cafes near me", "best cafes in Santa Barbara"]) {
+    it(`recognizes the subcategory in "${query}"`, () => {
+      expect(rankHits(query, [restaurant, nearBranch]).listings).to.deep.equal([
+        nearBranch,
+        restaurant,
+      ]);
+    });
+  }
+
   it("adds the events at a named venue", () => {
     const events = [
       { id: "concert", venueListingId: restaurant.id },

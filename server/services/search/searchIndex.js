@@ -46,10 +46,11 @@ function buildQueryTerms(terms) {
 }
 
 function sumMatches(id, matchesByTerm) {
-  const total = { cost: 0, score: 0 };
+  const total = { cost: 0, maxTermCost: 0, score: 0 };
   for (const termMatches of matchesByTerm) {
     const { cost, score } = termMatches.get(id) ?? MISSING_TERM_MATCH;
     total.cost += cost;
+    total.maxTermCost = Math.max(total.maxTermCost, cost);
     total.score += score;
   }
   return total;
@@ -154,8 +155,8 @@ export function createSearchIndex(describeEntry) {
     listEntries: () => Array.from(recordsById.values(), ({ entry }) => entry),
 
     /**
-     * Returns `{ entry, cost }` hits, best first. With `allowsPartialMatch`, a query that no entry
-     * matches in full returns the entries whose name or keywords match at least half of its terms.
+     * Returns `{ entry, cost, maxTermCost }` hits, best first. With `allowsPartialMatch`, a query that no
+     * entry matches in full returns the entries whose name or keywords match at least half of its terms.
      */
     findHits(
       query,
@@ -172,7 +173,7 @@ export function createSearchIndex(describeEntry) {
         terms.join(""),
       )) {
         if (!matches.has(id) || match.cost < matches.get(id).cost) {
-          matches.set(id, match);
+          matches.set(id, { ...match, maxTermCost: match.cost });
         }
       }
       const idMatchPairs =
@@ -180,9 +181,9 @@ export function createSearchIndex(describeEntry) {
           ? matchMostTerms(miniSearch, queryTerms)
           : [...matches];
       return idMatchPairs
-        .map(([id, { cost, score }]) => {
+        .map(([id, { cost, maxTermCost, score }]) => {
           const { entry, nameTermCount } = recordsById.get(id);
-          return { entry, cost, score, nameTermCount };
+          return { entry, cost, maxTermCost, score, nameTermCount };
         })
         .sort(compareHits);
     },

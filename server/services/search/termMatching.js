@@ -9,6 +9,8 @@ const MATCH_COSTS = {
   fuzzy: { name: 7, namePairs: 7, keywords: 8, text: 9 },
 };
 const WHOLE_NAME_COSTS = { exact: -1, fuzzy: 6 };
+export const MAX_EXACT_TERM_COST = MATCH_COSTS.exact.keywords;
+export const MIN_FUZZY_TERM_COST = MATCH_COSTS.fuzzy.name;
 export const MISSING_TERM_COST = 20;
 
 // The shortest term that may match each field inexactly. Shorter terms match too much there.

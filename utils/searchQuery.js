@@ -1,0 +1,29 @@
+// Removes the phrases of a search query that do not say what to find.
+
+import { CITY_NAME } from "../constants/city.js";
+import { foldText } from "./text.js";
+
+const PROXIMITY_PATTERN =
+  /\b((near|around|close to) (me|here)|near ?by|nearest|closest)\b/g;
+const PRAISE_PATTERN = /^(the )?(best|good|great|top) /;
+// Excludes the street that has the city's name.
+const CITY_PATTERN = new RegExp(
+  `\\b((in|near|around) )?${foldText(CITY_NAME)}\\b(?! st(reet)?\\b)(,? (ca|california)$)?`,
+);
+
+/** Returns `query` itself if it lacks the phrase or consists only of it. */
+function removePhrase(query, pattern) {
+  const foldedQuery = foldText(query);
+  const remainder = foldedQuery.replace(pattern, "").trim();
+  return remainder === "" || remainder === foldedQuery ? query : remainder;
+}
+
+/** Returns "coffee" for "coffee near me". */
+export function removeProximityPhrase(query) {
+  return removePhrase(query, PROXIMITY_PATTERN);
+}
+
+/** Returns "sushi" for "best sushi in Santa Barbara, CA". The removed words may also be part of a name. */
+export function removeOptionalWords(query) {
+  return removePhrase(removePhrase(query, CITY_PATTERN), PRAISE_PATTERN);
+}
