@@ -15,7 +15,10 @@ const PRECISE_OPTIONS = {
 
 /** Returns "granted", "denied" or "undetermined" without prompting. */
 export async function getPositionPermission() {
-  return (await Location.getForegroundPermissionsAsync()).status;
+  const { status, canAskAgain } =
+    await Location.getForegroundPermissionsAsync();
+  // Android reports an expired "Only this time" grant as denied.
+  return status === "denied" && canAskAgain ? "undetermined" : status;
 }
 
 /**

@@ -75,7 +75,10 @@ export function restartPositionWatch() {
 /** Prompts for permission, unless a watch is running or the visitor has already refused. */
 export async function requestPosition() {
   const permission = await getPositionPermission();
-  if (permission !== "denied" && !stopCurrentWatch) {
+  const canPrompt =
+    permission === "undetermined" &&
+    usePositionStore.getState().failure !== "denied";
+  if ((permission === "granted" || canPrompt) && !stopCurrentWatch) {
     restartPositionWatch();
   }
 }
