@@ -25,3 +25,8 @@ export function returnToDeviceOrigin() {
   restartPositionWatch();
   return useOriginStore.save({ choice: { mode: "device" } });
 }
+
+/** Restores the default: the device when it is near the city, otherwise the city center. */
+export function clearOriginChoice() {
+  return useOriginStore.save({ choice: null });
+}

@@ -20,6 +20,7 @@ function getCityCenterOrigin(notice) {
  * Returns `{ mode, lat, lng, label, isChosen, notice }`.
  * `choice` is null, `{ mode: "device" }` or a virtual origin. `notice` explains a fallback to the
  * city center: "denied", "unavailable", "far", or null while no position has been reported.
+ * It is "farByChoice" for a distant device that the visitor chose as the origin.
  */
 export function resolveOrigin({ choice, position, failure }) {
   if (choice?.mode === "virtual") {
@@ -28,10 +29,9 @@ export function resolveOrigin({ choice, position, failure }) {
   if (!position) {
     return getCityCenterOrigin(failure);
   }
-  if (
-    !choice &&
-    getDistanceMeters(position, CITY_CENTER) > MAX_VISITOR_DISTANCE_METERS
-  ) {
+  const isFar =
+    getDistanceMeters(position, CITY_CENTER) > MAX_VISITOR_DISTANCE_METERS;
+  if (isFar && !choice) {
     return getCityCenterOrigin("far");
   }
   return {
@@ -40,7 +40,7 @@ export function resolveOrigin({ choice, position, failure }) {
     lng: position.lng,
     label: "You",
     isChosen: Boolean(choice),
-    notice: null,
+    notice: isFar ? "farByChoice" : null,
   };
 }
 

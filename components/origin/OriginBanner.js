@@ -1,4 +1,4 @@
-// Explains why distances are measured from the city center.
+// Explains why distances are measured from the city center, or from far away.
 
 import { openSettings } from "expo-linking";
 import { useState } from "react";
@@ -6,6 +6,7 @@ import { Platform } from "react-native";
 
 import { CITY_NAME } from "../../constants/city.js";
 import { useOrigin } from "../../hooks/useOrigin.js";
+import { clearOriginChoice } from "../../stores/originStore.js";
 import { restartPositionWatch } from "../../stores/positionStore.js";
 import Banner from "../common/Banner.js";
 
@@ -24,6 +25,10 @@ const NOTICES = {
   },
   far: {
     message: `You're far from ${CITY_NAME}, so distances are from the city center.`,
+  },
+  farByChoice: {
+    message: `You're far from ${CITY_NAME}.`,
+    action: { label: "Use city center", onPress: clearOriginChoice },
   },
 };
 
