@@ -45,6 +45,21 @@ test("opens results and keeps the search on return", async ({
   await expect(page).toHaveURL(`/event/${event.id}`);
 });
 
+test("opens a result that was published after the last poll", async ({
+  page,
+  guide,
+}) => {
+  await openSearch(page, "zan");
+  await expect(page.getByText("No matches")).toBeVisible();
+  await guide.addListing({ name: "Zanzibar Grill" });
+  await page.getByRole("searchbox").fill("zanzibar");
+
+  await page.getByRole("main").getByText("Zanzibar Grill").click();
+  await expect(
+    page.getByRole("heading", { name: "Zanzibar Grill" }),
+  ).toBeVisible();
+});
+
 test("shows further places on request when events match too", async ({
   page,
   guide,
