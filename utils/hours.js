@@ -140,3 +140,20 @@ export function formatDaySpans(spans) {
       : `${formatMinuteOfDay(parseMinuteOfDay(open))} – ${formatClosingTime(closeMinute)}`;
   });
 }
+
+/** Like `formatDaySpans` for the day of `weekMinute`, led by the previous day's span while that is still open. */
+export function formatTodaySpans(hours, weekMinute) {
+  const dayIndex = getWeekdayIndex(weekMinute);
+  const spans = hours[WEEKDAY_KEYS[dayIndex]];
+  const overnightSpan = hours[WEEKDAY_KEYS.at(dayIndex - 1)].find(
+    ({ open, close }) =>
+      close <= open && weekMinute % DAY_MINUTES < parseMinuteOfDay(close),
+  );
+  if (!overnightSpan) {
+    return formatDaySpans(spans);
+  }
+  const overnightText = `Until ${formatClosingTime(parseMinuteOfDay(overnightSpan.close))}`;
+  return spans.length === 0
+    ? [overnightText]
+    : [overnightText, ...formatDaySpans(spans)];
+}

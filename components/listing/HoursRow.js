@@ -8,7 +8,11 @@ import { useClockStore } from "../../stores/clockStore.js";
 import { palette } from "../../theme/palette.js";
 import { spacing } from "../../theme/tokens.js";
 import { getZoneSuffix } from "../../utils/dateText.js";
-import { formatDaySpans, getWeekdayIndex } from "../../utils/hours.js";
+import {
+  formatDaySpans,
+  formatTodaySpans,
+  getWeekdayIndex,
+} from "../../utils/hours.js";
 import { joinDetails } from "../../utils/text.js";
 import Icon from "../common/Icon.js";
 import ListRow from "../common/ListRow.js";
@@ -32,7 +36,7 @@ export default function HoursRow({ hours, hoursNote }) {
     <>
       <ListRow
         icon="time-outline"
-        title={`Today: ${formatDaySpans(hours[WEEKDAY_KEYS[todayIndex]]).join(", ")}`}
+        title={`Today: ${formatTodaySpans(hours, weekMinute).join(", ")}`}
         subtitle={joinDetails(getZoneSuffix(nowMs).trim(), hoursNote)}
         trailing={
           <Icon

@@ -6,6 +6,7 @@ import fc from "fast-check";
 import { WEEKDAY_KEYS } from "../../constants/content.js";
 import {
   formatDaySpans,
+  formatTodaySpans,
   getOpenStatus,
   getWeekdayIndex,
   getWeekMinute,
@@ -136,6 +137,22 @@ describe("the week's hours", () => {
       expect(formatDaySpans(buildHours({ mon: text }).mon)).to.deep.equal(
         expectedLines,
       );
+    });
+  }
+});
+
+describe("formatTodaySpans", () => {
+  for (const [spansByDay, time, expected] of [
+    [{ fri: "18:00-02:00" }, "sat 00:30", ["Until 2 AM"]],
+    [{ fri: "18:00-02:00" }, "sat 02:00", ["Closed"]],
+    [{ fri: "18:00-00:00" }, "sat 00:00", ["Closed"]],
+    [{ daily: "18:00-02:00" }, "mon 01:00", ["Until 2 AM", "6 PM – 2 AM"]],
+    [{ daily: "09:00-17:00" }, "mon 01:00", ["9 AM – 5 PM"]],
+  ]) {
+    it(`formats ${JSON.stringify(spansByDay)} at ${time}`, () => {
+      expect(
+        formatTodaySpans(buildHours(spansByDay), parseWeekMinute(time)),
+      ).to.deep.equal(expected);
     });
   }
 });
