@@ -226,7 +226,7 @@ test("Share copies the name, address and link in a browser without a share sheet
   await page.getByRole("button", { name: "Share" }).click();
   await expect(page.getByText("Copied")).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    `${name}\n${address}\n${APP_ORIGIN}/listing/${id}`,
+    `${name}\n${address}, Santa Barbara, CA\n${APP_ORIGIN}/listing/${id}`,
   );
 });
 

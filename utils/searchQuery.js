@@ -1,6 +1,6 @@
 // Removes the phrases of a search query that do not say what to find.
 
-import { CITY_NAME } from "../constants/city.js";
+import { CITY_NAME, CITY_REGION, CITY_STATE_CODE } from "../constants/city.js";
 import { foldText } from "./text.js";
 
 const PROXIMITY_PATTERN =
@@ -8,7 +8,8 @@ const PROXIMITY_PATTERN =
 const PRAISE_PATTERN = /^(the )?(best|good|great|top) /;
 // Excludes the street that has the city's name.
 const CITY_PATTERN = new RegExp(
-  `\\b((in|near|around) )?${foldText(CITY_NAME)}\\b(?! st(reet)?\\b)(,? (ca|california)$)?`,
+  `\\b((in|near|around) )?${CITY_NAME}\\b(?! st(reet)?\\b)(,? (${CITY_STATE_CODE}|${CITY_REGION.state})$)?`,
+  "i",
 );
 
 /** Returns `query` itself if it lacks the phrase or consists only of it. */

@@ -51,7 +51,7 @@ describe("Add to calendar", () => {
       title: "Guitar Night",
       startDate: new Date(concert.startsAt),
       endDate: new Date(concert.endsAt),
-      location: "Teatro Paloma, 18 E Victoria St",
+      location: "Teatro Paloma, 18 E Victoria St, Santa Barbara, CA",
       notes: "Doors open at 7.\n\n$28",
       timeZone: "America/Los_Angeles",
     });

@@ -123,7 +123,7 @@ describe("listing page", () => {
     fireEvent.press(screen.getByRole("button", { name: "Share" }));
     expect(Share.share).toHaveBeenCalledWith({
       title: "North Cafe",
-      message: `North Cafe\n800 State St\nhttps://paseo.example/${path}`,
+      message: `North Cafe\n800 State St, Santa Barbara, CA\nhttps://paseo.example/${path}`,
     });
   });
 });

@@ -7,6 +7,7 @@ import {
   formatWebsite,
   getPhoneUrl,
 } from "../../utils/contactLinks.js";
+import { formatPostalAddress } from "../../utils/postalAddress.js";
 import { getShareText } from "../../utils/shareText.js";
 
 describe("contact links", () => {
@@ -49,4 +50,28 @@ describe("getShareText", () => {
       getShareText({ id: "1", name: "Marea" }, "https://paseo.example/"),
     ).to.equal("Marea\nhttps://paseo.example/listing/1");
   });
+});
+
+describe("formatPostalAddress", () => {
+  for (const address of [
+    "806 State St",
+    "20 Santa Barbara St",
+    "5 Calle Blanca",
+  ]) {
+    it(`adds the city to "${address}"`, () => {
+      expect(formatPostalAddress(address)).to.equal(
+        `${address}, Santa Barbara, CA`,
+      );
+    });
+  }
+
+  for (const address of [
+    "806 State St, santa barbara",
+    "5 Hollister Ave, Goleta, CA",
+    "806 State St, 93101",
+  ]) {
+    it(`keeps "${address}"`, () => {
+      expect(formatPostalAddress(address)).to.equal(address);
+    });
+  }
 });
