@@ -103,7 +103,7 @@ test("an archived listing's bookmark keeps its name and can be removed", async (
 }) => {
   await page.goto("/");
   await locateHeart(page, "Bakery").click();
-  await guide.changeStatus("listings", [bakery.id], "archived");
+  await guide.changeStatus("listings", [bakery], "archived");
 
   await page.goto("/bookmarks");
   await expect(page.getByText("No longer available")).toBeVisible();

@@ -64,6 +64,29 @@ test("publishes all shown drafts, listings before their deals, and explains each
   expect(visibleDeals).toHaveLength(2);
 });
 
+test("publishing all drafts skips one that another editor archived", async ({
+  page,
+  backend,
+  guide,
+}) => {
+  const draft = await guide.addListing({
+    name: "Closed Shop",
+    status: "draft",
+  });
+  await openEditor(page, backend);
+  await toggleCheckbox(page, "Draft");
+  await toggleCheckbox(page, "Select all");
+  await guide.changeStatus("listings", [draft], "archived");
+  await pressButton(page, "Publish 4");
+
+  await expect(
+    page.getByText(
+      "2 entries published. Skipped 1 entry that someone else changed.",
+    ),
+  ).toBeVisible();
+  expect((await guide.getEntry("listings", draft.id)).status).toBe("archived");
+});
+
 test("archives only the selected rows that are shown", async ({
   page,
   backend,

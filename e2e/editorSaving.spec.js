@@ -70,7 +70,7 @@ test("Keep mine does not republish an entry that was archived meanwhile", async 
   guide,
   edit,
 }) => {
-  await guide.changeStatus("deals", [edit.deal.id], "archived");
+  await guide.changeStatus("deals", [edit.deal], "archived");
   await pressButton(page, "Save changes");
   await finishForm(page, "Keep mine");
   expect(await edit.readDeal()).toMatchObject({

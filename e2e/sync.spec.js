@@ -56,8 +56,12 @@ test("one poll applies the net of several edits on a phone whose clock is an hou
 
   const deleted = await guide.addListing({ name: "Deleted" });
   await guide.deleteEntry("listings", deleted.id);
-  await guide.changeStatus("listings", [republished.id], "archived");
-  await guide.changeStatus("listings", [republished.id], "published");
+  const { items } = await guide.changeStatus(
+    "listings",
+    [republished],
+    "archived",
+  );
+  await guide.changeStatus("listings", items, "published");
   await guide.addListing({ name: "Sunrise" });
 
   await page.clock.fastForward("00:55");

@@ -5,7 +5,10 @@ import { useCallback, useMemo, useState } from "react";
 import { changeStatuses } from "../stores/editorEntries.js";
 import { showSnackbar } from "../stores/snackbarStore.js";
 import { applyFailures, indexFailures } from "../utils/editor/bulkFailures.js";
-import { getBulkConfirmation } from "../utils/editor/saveMessages.js";
+import {
+  describeBulkResult,
+  getBulkConfirmation,
+} from "../utils/editor/saveMessages.js";
 import { formatEntryCount } from "../utils/editor/entryText.js";
 
 /** `requestConfirmation` comes from `useConfirmation`. The returned `rows` are `shownRows` with the refused ones first. */
@@ -41,9 +44,9 @@ export function useBulkStatus(shownRows, requestConfirmation) {
   function reportResult(status, failures) {
     setFailuresById(indexFailures(selectedRows, failures));
     setSelectedIds(new Set());
-    const changedCount = selectedRows.length - failures.length;
-    if (changedCount > 0) {
-      showSnackbar(`${formatEntryCount(changedCount)} ${status}.`);
+    const message = describeBulkResult(selectedRows.length, status, failures);
+    if (message) {
+      showSnackbar(message);
     }
   }
 

@@ -34,11 +34,14 @@ export async function sendDeletion(kind, id) {
   });
 }
 
-/** Returns `{ items, failures: [{ id, message }] }`. */
-export async function sendStatusChange(kind, ids, status) {
+/** Returns `{ items, failures: [{ id, message, current? }] }`. */
+export async function sendStatusChange(kind, entries, status) {
   const { data } = await apiClient.post(
     `/editor/${kind}/status`,
-    { ids, status },
+    {
+      entries: entries.map(({ id, updatedAt }) => ({ id, updatedAt })),
+      status,
+    },
     { timeout: SLOW_REQUEST_TIMEOUT_MS },
   );
   return data;

@@ -81,23 +81,26 @@ export async function deleteEntry(kind, id) {
 }
 
 /**
- * Sets `status` on the entries of content `rows` and returns the refused ones as `[{ id, message }]`.
+ * Sets `status` on the entries of content `rows` and returns the refused ones as `[{ id, message, current? }]`.
  * Listings are sent before deals, because a deal can be published only after its listing.
  */
 export async function changeStatuses(rows, status) {
   const allFailures = [];
   for (const kind of EDITOR_KIND_KEYS) {
     // The top rows are sent last, so that a list sorted by last edit keeps its order.
-    const ids = rows
+    const entries = rows
       .filter((row) => row.kind === kind)
-      .map((row) => row.entry.id)
+      .map((row) => row.entry)
       .reverse();
     const savedEntries = [];
     try {
-      for (let start = 0; start < ids.length; start += STATUS_BATCH_SIZE) {
-        const batch = ids.slice(start, start + STATUS_BATCH_SIZE);
+      for (let start = 0; start < entries.length; start += STATUS_BATCH_SIZE) {
+        const batch = entries.slice(start, start + STATUS_BATCH_SIZE);
         const { items, failures } = await sendStatusChange(kind, batch, status);
-        savedEntries.push(...items);
+        savedEntries.push(
+          ...items,
+          ...failures.flatMap(({ current }) => current ?? []),
+        );
         allFailures.push(...failures);
       }
     } finally {

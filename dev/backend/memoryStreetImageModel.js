@@ -32,6 +32,7 @@ export function createMemoryStreetImageModel() {
         .map(({ row }) => row),
 
     findById: async (id) => rowById.get(id) ?? null,
+    findByIds: async (ids) => ids.map((id) => rowById.get(id)).filter(Boolean),
     findByContentHash: async (contentHash) => findByContentHash(contentHash),
     hasTombstone: async (contentHash) => tombstones.has(contentHash),
 
@@ -49,10 +50,19 @@ export function createMemoryStreetImageModel() {
         ? applyChanges(id, { ...changes, isUneditedImport: false })
         : null,
 
-    updateStatuses: async (ids, status) =>
-      ids
-        .filter((id) => rowById.has(id))
-        .map((id) => applyChanges(id, { status, isUneditedImport: false })),
+    async updateStatuses(entries, status) {
+      const ids = entries
+        .filter(({ id, updatedAt }) => {
+          const row = rowById.get(id);
+          return (
+            row?.updatedAt.toISOString() === updatedAt || row?.status === status
+          );
+        })
+        .map(({ id }) => id);
+      return [...new Set(ids)].map((id) =>
+        applyChanges(id, { status, isUneditedImport: false }),
+      );
+    },
 
     updateUneditedImport: async (id, changes) =>
       rowById.get(id)?.isUneditedImport ? applyChanges(id, changes) : null,

@@ -66,8 +66,11 @@ export function createContentController(contentService, kind) {
     },
 
     async changeStatus(request, response) {
-      const { ids, status } = parseInput(STATUS_CHANGE_SCHEMA, request.body);
-      response.json(await contentService.changeStatus(kind, ids, status));
+      const { entries, status } = parseInput(
+        STATUS_CHANGE_SCHEMA,
+        request.body,
+      );
+      response.json(await contentService.changeStatus(kind, entries, status));
     },
   };
 }

@@ -69,8 +69,8 @@ export function createStreetImageController(dependencies) {
     },
 
     async changeStatus({ body }, response) {
-      const { ids, status } = parseInput(STATUS_CHANGE_SCHEMA, body);
-      response.json(await service.changeStatus(ids, status));
+      const { entries, status } = parseInput(STATUS_CHANGE_SCHEMA, body);
+      response.json(await service.changeStatus(entries, status));
     },
   };
 }

@@ -44,6 +44,11 @@ export function createStreetImageModel(pool) {
     findById: (id) =>
       queryRow(`SELECT ${COLUMNS} FROM street_images WHERE id = $1`, [id]),
 
+    findByIds: (ids) =>
+      queryRows(`SELECT ${COLUMNS} FROM street_images WHERE id = ANY($1)`, [
+        ids,
+      ]),
+
     findByContentHash: (contentHash) =>
       queryRow(`SELECT ${COLUMNS} FROM street_images WHERE content_hash = $1`, [
         contentHash,
@@ -88,13 +93,18 @@ export function createStreetImageModel(pool) {
         [id, updatedAt, status, lat, lng, heading, credit],
       ),
 
-    // Rows are locked in id order, so concurrent calls cannot deadlock.
-    updateStatuses: (ids, status) =>
+    /**
+     * Updates and returns the rows of `entries` whose `updatedAt` is current or that already have `status`.
+     * Rows are locked in id order, so concurrent calls cannot deadlock.
+     */
+    updateStatuses: (entries, status) =>
       queryRows(
         `UPDATE street_images SET status = $2, is_unedited_import = false, updated_at = ${NEXT_UPDATED_AT}
-         WHERE id IN (SELECT id FROM street_images WHERE id = ANY($1) ORDER BY id FOR UPDATE)
+         WHERE id IN (
+           SELECT id FROM street_images JOIN json_to_recordset($1) AS entry(id uuid, "updatedAt" timestamptz) USING (id)
+           WHERE updated_at = entry."updatedAt" OR status = $2 ORDER BY id FOR UPDATE OF street_images)
          RETURNING ${COLUMNS}`,
-        [ids, status],
+        [JSON.stringify(entries), status],
       ),
 
     /** Returns the updated row, or null when it is not an unedited import. */

@@ -26,6 +26,14 @@ function createNotFoundError(kind) {
   return new HttpError(404, `This ${KIND_RULES[kind].noun} no longer exists.`);
 }
 
+/** Rethrows an `error` that is not an HttpError. */
+function toStatusFailure(id, error) {
+  if (!(error instanceof HttpError)) {
+    throw error;
+  }
+  return { id, message: error.message, current: error.details.current };
+}
+
 /** `reader` is the content model or one of its writers. */
 async function getExistingRow(reader, kind, id) {
   const [row] = ID_SCHEMA.safeParse(id).success
@@ -106,29 +114,48 @@ export function createContentService({ models, settings }) {
         await deleteWithDependents(writer, kind, row);
       }),
 
-    /** Sets `status` on each of `ids` that allows it. Returns `{ items, failures: [{ id, message }] }`. */
-    changeStatus: (kind, ids, status) =>
+    /**
+     * Sets `status` on each of `entries`, which are `{ id, updatedAt }`, unless it is stale or invalid in that status.
+     * Returns `{ items, failures: [{ id, message, current? }] }`.
+     */
+    changeStatus: (kind, entries, status) =>
       models.content.write(async (writer) => {
-        const rowsById = await findRowsById(writer, kind, ids);
+        const updatedAtById = new Map(
+          entries.map(({ id, updatedAt }) => [id, updatedAt]),
+        );
+        const rowsById = await findRowsById(writer, kind, [
+          ...updatedAtById.keys(),
+        ]);
         const rows = [...rowsById.values()];
         const listings = await findReferencedListings(writer, kind, rows);
-        const { message: notFoundMessage } = createNotFoundError(kind);
-        const failures = [...new Set(ids)]
-          .filter((id) => !rowsById.has(id))
-          .map((id) => ({ id, message: notFoundMessage }));
+
+        function buildChange(id, updatedAt) {
+          const previous = rowsById.get(id);
+          if (!previous) {
+            throw createNotFoundError(kind);
+          }
+          if (previous.updatedAt !== updatedAt) {
+            throw createConflictError(kind, previous);
+          }
+          const entry = toEntry(kind, previous, settings);
+          const change = {
+            id,
+            fields: parseFields(kind, { ...entry, status }),
+            previous,
+          };
+          checkListingReference(kind, change, listings);
+          return change;
+        }
+
         const changes = [];
-        for (const previous of rows.filter((row) => row.status !== status)) {
+        const failures = [];
+        for (const [id, updatedAt] of updatedAtById) {
           try {
-            const entry = toEntry(kind, previous, settings);
-            const fields = parseFields(kind, { ...entry, status });
-            const change = { id: previous.id, fields, previous };
-            checkListingReference(kind, change, listings);
-            changes.push(change);
-          } catch (error) {
-            if (!(error instanceof HttpError)) {
-              throw error;
+            if (rowsById.get(id)?.status !== status) {
+              changes.push(buildChange(id, updatedAt));
             }
-            failures.push({ id: previous.id, message: error.message });
+          } catch (error) {
+            failures.push(toStatusFailure(id, error));
           }
         }
         const items = [

@@ -2,7 +2,7 @@
 
 import { z } from "zod";
 
-import { MAX_STATUS_CHANGE_IDS } from "../../constants/limits.js";
+import { MAX_STATUS_CHANGE_ENTRIES } from "../../constants/limits.js";
 import { STATUS_SCHEMA } from "../../utils/contentSchemas.js";
 import { createIdSchema, INSTANT_SCHEMA } from "../../utils/fieldSchemas.js";
 import { formatCount } from "../../utils/text.js";
@@ -16,11 +16,14 @@ export const UPDATE_SCHEMA = z.object({
 });
 
 export const STATUS_CHANGE_SCHEMA = z.object({
-  ids: z
-    .array(createIdSchema("Each id must be a UUID."), "Give the ids as a list.")
+  entries: z
+    .array(
+      UPDATE_SCHEMA.extend({ id: ID_SCHEMA }),
+      "Give the entries as a list.",
+    )
     .max(
-      MAX_STATUS_CHANGE_IDS,
-      `Change up to ${formatCount(MAX_STATUS_CHANGE_IDS, "entry", "entries")} at a time.`,
+      MAX_STATUS_CHANGE_ENTRIES,
+      `Change up to ${formatCount(MAX_STATUS_CHANGE_ENTRIES, "entry", "entries")} at a time.`,
     ),
   status: STATUS_SCHEMA,
 });

@@ -7,7 +7,7 @@ import request from "supertest";
 import { CITY_CENTER } from "../../constants/city.js";
 import {
   MAX_JSON_BODY_BYTES,
-  MAX_STATUS_CHANGE_IDS,
+  MAX_STATUS_CHANGE_ENTRIES,
 } from "../../constants/limits.js";
 import { getDestinationPoint } from "../../utils/geo.js";
 import { createApp } from "../app.js";
@@ -60,11 +60,14 @@ describe("HTTP", () => {
   });
 
   describe("limits", () => {
-    function postStatusChange(idCount) {
-      const ids = Array.from({ length: idCount }, () => crypto.randomUUID());
+    function postStatusChange(entryCount) {
+      const entries = Array.from({ length: entryCount }, () => ({
+        id: crypto.randomUUID(),
+        updatedAt: new Date(),
+      }));
       return api.editor
         .post("/editor/listings/status")
-        .send({ ids, status: "archived" });
+        .send({ entries, status: "archived" });
     }
 
     it("accepts a JSON body of 256 KB and no more", async () => {
@@ -76,9 +79,12 @@ describe("HTTP", () => {
       );
     });
 
-    it("changes the status of 5,000 entries and no more", async () => {
-      await postStatusChange(MAX_STATUS_CHANGE_IDS).expect(200);
-      await postStatusChange(MAX_STATUS_CHANGE_IDS + 1).expect(422, /5,000/);
+    it("changes the status of 2,000 entries and no more", async () => {
+      await postStatusChange(MAX_STATUS_CHANGE_ENTRIES).expect(200);
+      await postStatusChange(MAX_STATUS_CHANGE_ENTRIES + 1).expect(
+        422,
+        /2,000/,
+      );
     });
 
     it("sets no request limit on the lists", async () => {

@@ -4,9 +4,9 @@
 export function indexFailures(rows, failures) {
   const entriesById = new Map(rows.map(({ entry }) => [entry.id, entry]));
   return new Map(
-    failures.map(({ id, message }) => [
+    failures.map(({ id, message, current }) => [
       id,
-      { message, updatedAt: entriesById.get(id).updatedAt },
+      { message, updatedAt: (current ?? entriesById.get(id)).updatedAt },
     ]),
   );
 }

@@ -85,6 +85,19 @@ export function getBulkConfirmation(entries, status) {
   return null;
 }
 
+/** Counts the conflicts too, because a status filter may hide their rows. Returns "" if there is nothing to report. */
+export function describeBulkResult(entryCount, status, failures) {
+  const changedCount = entryCount - failures.length;
+  const conflictCount = failures.filter(({ current }) => current).length;
+  return [
+    changedCount > 0 && `${formatEntryCount(changedCount)} ${status}.`,
+    conflictCount > 0 &&
+      `Skipped ${formatEntryCount(conflictCount)} that someone else changed.`,
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
+
 export function describeSave(kind, storedEntry, status) {
   return storedEntry?.status === status
     ? "Changes saved."

@@ -13,6 +13,7 @@ import { toEditorImage } from "./streetImageViews.js";
 import { createStreetMedia } from "./streetMedia.js";
 
 const NOT_FOUND_MESSAGE = "This street image no longer exists.";
+const CONFLICT_MESSAGE = "This street image has changed since you opened it.";
 
 export function createStreetImageService({ models, settings }) {
   const { streetImages } = models;
@@ -58,27 +59,33 @@ export function createStreetImageService({ models, settings }) {
         updatedAt,
       });
       if (!row) {
-        throw new HttpError(
-          409,
-          "This street image has changed since you opened it.",
-          {
-            current: toImage(await getExistingRow(id)),
-          },
-        );
+        throw new HttpError(409, CONFLICT_MESSAGE, {
+          current: toImage(await getExistingRow(id)),
+        });
       }
       return toImage(row);
     },
 
-    async changeStatus(ids, status) {
-      const remainingIds = new Set(ids);
-      const rows = await streetImages.updateStatuses([...remainingIds], status);
+    /** Like the content service's `changeStatus`. */
+    async changeStatus(entries, status) {
+      const rows = await streetImages.updateStatuses(entries, status);
+      const remainingIds = new Set(entries.map(({ id }) => id));
       rows.forEach(({ id }) => remainingIds.delete(id));
+      const staleRows = await streetImages.findByIds([...remainingIds]);
+      staleRows.forEach(({ id }) => remainingIds.delete(id));
       return {
         items: rows.map(toImage),
-        failures: [...remainingIds].map((id) => ({
-          id,
-          message: NOT_FOUND_MESSAGE,
-        })),
+        failures: [
+          ...staleRows.map((row) => ({
+            id: row.id,
+            message: CONFLICT_MESSAGE,
+            current: toImage(row),
+          })),
+          ...[...remainingIds].map((id) => ({
+            id,
+            message: NOT_FOUND_MESSAGE,
+          })),
+        ],
       };
     },
 

@@ -107,7 +107,7 @@ for (const storageType of STORAGE_TYPES) {
 
     it("accepts a redemption made before the deal was archived", async () => {
       const deal = await createDeal();
-      await contentService.changeStatus("deals", [deal.id], "archived");
+      await contentService.changeStatus("deals", [deal], "archived");
       await postRedemption(deal, { redeemedAt: deal.updatedAt }).expect(201);
     });
 
@@ -117,7 +117,8 @@ for (const storageType of STORAGE_TYPES) {
     ]) {
       it(`rejects a redemption made after its row in ${kind} was archived`, async () => {
         const deal = await createDeal();
-        await contentService.changeStatus(kind, [deal[idField]], "archived");
+        const entry = await contentService.getEntry(kind, deal[idField]);
+        await contentService.changeStatus(kind, [entry], "archived");
         advanceClock(MINUTE_MS);
         await postRedemption(deal).expect(422);
       });

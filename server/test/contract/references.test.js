@@ -28,10 +28,10 @@ for (const storageType of STORAGE_TYPES) {
       listing = await api.editor.updateEntry("listings", listing, { status });
     }
 
-    async function changeStatus(kind, ids, status) {
+    async function changeStatus(kind, entries, status) {
       const { body } = await api.editor
         .post(`/editor/${kind}/status`)
-        .send({ ids, status })
+        .send({ entries, status })
         .expect(200);
       return body;
     }
@@ -39,8 +39,7 @@ for (const storageType of STORAGE_TYPES) {
     for (const [action, hideListing] of Object.entries({
       archiving: () => setListingStatus("archived"),
       unpublishing: () => setListingStatus("draft"),
-      "bulk archiving": () =>
-        changeStatus("listings", [listing.id], "archived"),
+      "bulk archiving": () => changeStatus("listings", [listing], "archived"),
       deleting: () => api.editor.deleteEntry("listings", listing),
     })) {
       it(`${action} the listing removes its deal from a synced phone`, async () => {
@@ -156,7 +155,7 @@ for (const storageType of STORAGE_TYPES) {
 
         const result = await changeStatus(
           "listings",
-          [listing.id, incomplete.id, missingId],
+          [listing, incomplete, { ...listing, id: missingId }],
           "published",
         );
 
@@ -175,20 +174,40 @@ for (const storageType of STORAGE_TYPES) {
       it("leaves an entry that already has the status unchanged", async () => {
         const result = await changeStatus(
           "events",
-          [event.id, event.id],
+          [event, event],
           "published",
         );
         expect(result).to.deep.equal({ items: [event], failures: [] });
       });
 
-      it("does not publish a deal whose listing is hidden", async () => {
-        await changeStatus("deals", [deal.id], "draft");
-        await setListingStatus("draft");
-        const { failures } = await changeStatus(
-          "deals",
-          [deal.id],
-          "published",
+      it("refuses an entry that has changed since it was loaded", async () => {
+        const loadedListing = listing;
+        await setListingStatus("archived");
+        expect(
+          await changeStatus("listings", [loadedListing], "published"),
+        ).to.deep.equal({
+          items: [],
+          failures: [
+            {
+              id: listing.id,
+              message: "This listing has changed since you opened it.",
+              current: listing,
+            },
+          ],
+        });
+      });
+
+      it("answers a repeated request like the first", async () => {
+        const result = await changeStatus("events", [event], "archived");
+        expect(await changeStatus("events", [event], "archived")).to.deep.equal(
+          result,
         );
+      });
+
+      it("does not publish a deal whose listing is hidden", async () => {
+        const { items } = await changeStatus("deals", [deal], "draft");
+        await setListingStatus("draft");
+        const { failures } = await changeStatus("deals", items, "published");
         expect(failures).to.deep.equal([
           {
             id: deal.id,

@@ -106,7 +106,7 @@ for (const storageType of STORAGE_TYPES) {
         "listings",
         buildListing({ name: "Sandpiper" }),
       );
-      await contentService.changeStatus("listings", [listing.id], "archived");
+      await contentService.changeStatus("listings", [listing], "archived");
       expect(await searchGuide("sandpiper")).to.deep.equal(NO_RESULTS);
     });
 

@@ -175,11 +175,14 @@ for (const storageType of STORAGE_TYPES) {
     });
 
     it("changes the status of many images and reports missing ones", async () => {
-      const { id } = await createImage();
+      const image = await createImage();
       const missingId = randomUUID();
       const { body } = await editor
         .post("/editor/street-images/status")
-        .send({ ids: [id, id, missingId], status: "archived" })
+        .send({
+          entries: [image, image, { ...image, id: missingId }],
+          status: "archived",
+        })
         .expect(200);
       expect(body.items.map(({ status }) => status)).to.deep.equal([
         "archived",
@@ -190,6 +193,20 @@ for (const storageType of STORAGE_TYPES) {
       await editor
         .get("/editor/street-images")
         .expect(200, { items: body.items });
+    });
+
+    it("refuses a bulk change of an image that has changed since it was loaded", async () => {
+      const image = await createImage();
+      const { body: archivedImage } = await editor
+        .put(`/street-images/${image.id}`)
+        .send({ ...image, status: "archived" })
+        .expect(200);
+      const { body } = await editor
+        .post("/editor/street-images/status")
+        .send({ entries: [image], status: "published" })
+        .expect(200);
+      expect(body.items).to.deep.equal([]);
+      expect(body.failures[0].current).to.deep.equal(archivedImage);
     });
 
     it("removes the files with the image", async () => {

@@ -65,7 +65,10 @@ export const ROUTES = [
       id: entries[kind].id,
     })),
     defineRoute("editor", "post", `/editor/${kind}/status`, (entries) => ({
-      json: { ids: [entries[kind].id], status: "archived" },
+      json: {
+        entries: [{ id: entries[kind].id, updatedAt: entries[kind].updatedAt }],
+        status: "archived",
+      },
     })),
     defineRoute("editor", "put", `/${kind}/:id`, (entries) => ({
       id: entries[kind].id,
