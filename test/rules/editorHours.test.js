@@ -34,6 +34,12 @@ describe("typed opening hours", () => {
     ["12", "8", "12:00", "20:00"],
     ["6", "2", "06:00", "14:00"],
     ["5am", "10", "05:00", "10:00"],
+    ["5:30", "14:00", "05:30", "14:00"],
+    ["5", "11am", "05:00", "11:00"],
+    ["5", "5pm", "05:00", "17:00"],
+    ["5", "2am", "17:00", "02:00"],
+    ["1", "2am", "13:00", "02:00"],
+    ["5pm", "11am", "17:00", "11:00"],
     ["9", "9", "09:00", "21:00"],
     ["8", "12", "08:00", "12:00"],
     ["6pm", "2", "18:00", "02:00"],
@@ -49,9 +55,9 @@ describe("typed opening hours", () => {
     });
   }
 
-  it("leaves unparsable text as typed", () => {
+  it("leaves a span as typed until both times are parsable", () => {
     expect(resolveSpans([{ open: "9", close: "late" }])).to.deep.equal([
-      { open: "9 AM", close: "late" },
+      { open: "9", close: "late" },
     ]);
   });
 

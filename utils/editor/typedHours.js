@@ -28,11 +28,11 @@ export function formatSpan({ open, close }) {
   return { open: formatTypedTime(open), close: formatTypedTime(close) };
 }
 
-/** Returns `text` as minutes after midnight, or null. An ambiguous time is its first occurrence from `earliestMinute`. */
+/** Returns a parsable `text` as minutes after midnight. An ambiguous time is its first occurrence from `earliestMinute`. */
 function resolveMinute(text, earliestMinute) {
   const time = parseTimeOfDay(text);
-  if (!time || !AMBIGUOUS_TIME_PATTERN.test(text.trim())) {
-    return time && parseMinuteOfDay(time);
+  if (!AMBIGUOUS_TIME_PATTERN.test(text.trim())) {
+    return parseMinuteOfDay(time);
   }
   let minute = parseMinuteOfDay(time) % HALF_DAY_MINUTES;
   while (minute < earliestMinute) {
@@ -41,19 +41,31 @@ function resolveMinute(text, earliestMinute) {
   return minute;
 }
 
-/** Like `formatSpan` for one day's `spans`, but an ambiguous time follows the time before it: "9" to "5" ends at 5 PM. */
+/** Like `resolveMinute` for the opening of a span. A daytime closing makes it a morning: "5:30" to "2pm". */
+function resolveOpenMinute({ open, close }, earliestMinute) {
+  const minute = resolveMinute(open, earliestMinute);
+  const closeMinute = resolveMinute(close, minute + 1);
+  const closesEarlierThatDay =
+    closeMinute > EARLIEST_MORNING_MINUTE && closeMinute <= minute;
+  return closesEarlierThatDay ? resolveMinute(open, 0) : minute;
+}
+
+/**
+ * Like `formatSpan` for one day's `spans`, but an ambiguous time follows the time before it: "9" to "5" ends at 5 PM.
+ * A span stays as typed until both of its times are parsable.
+ */
 export function resolveSpans(spans) {
   let earliestOpenMinute = EARLIEST_MORNING_MINUTE;
-  return spans.map(({ open, close }) => {
-    const openMinute = resolveMinute(open, earliestOpenMinute);
-    if (openMinute === null) {
-      return { open, close };
+  return spans.map((span) => {
+    if (!parseTimeOfDay(span.open) || !parseTimeOfDay(span.close)) {
+      return span;
     }
-    const closeMinute = resolveMinute(close, openMinute + 1);
-    earliestOpenMinute = closeMinute ?? openMinute;
+    const openMinute = resolveOpenMinute(span, earliestOpenMinute);
+    const closeMinute = resolveMinute(span.close, openMinute + 1);
+    earliestOpenMinute = closeMinute;
     return {
       open: formatMinuteOfDay(openMinute),
-      close: closeMinute === null ? close : formatMinuteOfDay(closeMinute),
+      close: formatMinuteOfDay(closeMinute),
     };
   });
 }
