@@ -1,10 +1,23 @@
 // Turns a listing's phone number and website into links and labels.
 
-/** An extension is dialed after a pause, which a comma stands for. */
+// In order of preference: a US number, a US number spelled with letters, and any other.
+export const PHONE_NUMBER_PATTERN = new RegExp(
+  [
+    /(\+?1\W*)?\d{3}\W*\d{3}\W*\d{4}(?!\d)/,
+    /(\+?1\W*)?\d{3}\W*([\dA-Za-z]-?){7,}/,
+    /\+?\d([^\w,;:/]*\d){2,}/,
+  ]
+    .map(({ source }) => source)
+    .join("|"),
+);
+const EXTENSION_PATTERN = /^\W*(?:extension|ext|x|#)\W*(\d+)/i;
+
+/** Dials the first number in `phone`, without its labels. An extension is dialed after a pause, which a comma stands for. */
 export function getPhoneUrl(phone) {
-  const [number, extension] = phone.split(
-    /\s*(?:extension|ext\.?|x|#)\s*(?=\d+$)/i,
-  );
+  const { 0: number, index } = PHONE_NUMBER_PATTERN.exec(phone);
+  const extension = EXTENSION_PATTERN.exec(
+    phone.slice(index + number.length),
+  )?.[1];
   return `tel:${number.replace(/[^\da-z+]/gi, "")}${extension ? `,${extension}` : ""}`;
 }
 

@@ -4,6 +4,7 @@ import { z } from "zod";
 
 import { WEEKDAY_KEYS } from "../constants/content.js";
 import { MAX_PHOTOS_PER_ENTRY } from "../constants/limits.js";
+import { PHONE_NUMBER_PATTERN } from "./contactLinks.js";
 import { allowBlank, createTextSchema } from "./fieldSchemas.js";
 import { parseOsmRef } from "./osmRef.js";
 import { getPhotoPath } from "./photoUrls.js";
@@ -57,7 +58,7 @@ export const SUBCATEGORY_SCHEMA = z
   .pipe(createTextSchema("subcategory", 40));
 
 export const PHONE_SCHEMA = createTextSchema("phone number", 40).regex(
-  /^(\D*\d){3}/,
+  PHONE_NUMBER_PATTERN,
   "Enter a phone number like (805) 555-0142.",
 );
 
