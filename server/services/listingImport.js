@@ -2,7 +2,28 @@
 
 import { randomUUID } from "node:crypto";
 
+import { CATEGORY_KEYS } from "../../constants/categories.js";
+import { getDistanceMeters, hasCoordinates } from "../../utils/geo.js";
 import { saveChanges } from "./contentLifecycle.js";
+import { joinTerms } from "./search/searchTerms.js";
+
+// An editor pins the entrance, and OpenStreetMap often the middle of the site.
+const SAME_PLACE_RADIUS_METERS = 100;
+
+/** Returns a test for whether one of the `rows` without an `osmRef` has the name and position of imported fields. */
+function createManualListingMatcher(rows) {
+  const rowsByName = new Map();
+  for (const row of rows.filter((row) => !row.osmRef && hasCoordinates(row))) {
+    const nameKey = joinTerms(row.name);
+    rowsByName.set(nameKey, [...(rowsByName.get(nameKey) ?? []), row]);
+  }
+  return (fields) =>
+    rowsByName
+      .get(joinTerms(fields.name))
+      ?.some(
+        (row) => getDistanceMeters(row, fields) <= SAME_PLACE_RADIUS_METERS,
+      );
+}
 
 /**
  * `importedFields` are parsed listings, each with an `osmRef` and the status to import it in.
@@ -15,7 +36,8 @@ export async function mergeImportedListings(writer, importedFields) {
   );
   const osmRefs = [...fieldsByOsmRef.keys()];
   const importStamps = await writer.findKnownOsmRefs(osmRefs);
-  const rows = await writer.findRows("listings", "osmRef", osmRefs);
+  const rows = await writer.findRows("listings", "category", CATEGORY_KEYS);
+  const hasManualListing = createManualListingMatcher(rows);
   const listedOsmRefs = new Set(rows.map((row) => row.osmRef));
   const publishableDrafts = new Map(
     rows
@@ -40,7 +62,7 @@ export async function mergeImportedListings(writer, importedFields) {
         previous: draft,
       });
       counts.publishedCount += 1;
-    } else if (listedOsmRefs.has(osmRef)) {
+    } else if (listedOsmRefs.has(osmRef) || hasManualListing(fields)) {
       counts.unchangedCount += 1;
     } else if (importStamps.has(osmRef)) {
       counts.deletedCount += 1;

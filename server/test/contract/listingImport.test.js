@@ -4,6 +4,7 @@ import { rejects } from "node:assert/strict";
 
 import { expect } from "chai";
 
+import { getDestinationPoint } from "../../../utils/geo.js";
 import { createContentService } from "../../services/contentService.js";
 import { setUpApi } from "../support/apiHooks.js";
 import { buildListing } from "../support/contentFixtures.js";
@@ -22,7 +23,7 @@ for (const storageType of STORAGE_TYPES) {
 
     function importListing(options) {
       return createContentService(api).importListings(
-        [buildListing({ osmRef })],
+        [buildListing({ osmRef, name: `Cafe ${nodeId}` })],
         options,
       );
     }
@@ -39,6 +40,25 @@ for (const storageType of STORAGE_TYPES) {
         "draft",
       ]);
     });
+
+    for (const [meters, createdCount] of [
+      [90, 0],
+      [110, 1],
+    ]) {
+      it(`creates ${createdCount} listings ${meters} m from an editor's listing of the same name`, async () => {
+        const listing = await api.editor.createEntry("listings", {
+          name: `Rosie’s Café ${meters}`,
+        });
+        const imported = buildListing({
+          osmRef,
+          name: `Rosies Cafe ${meters}`,
+          ...getDestinationPoint(listing, 0, meters),
+        });
+        expect(
+          await createContentService(api).importListings([imported]),
+        ).to.include({ createdCount });
+      });
+    }
 
     it("publishes its own unedited draft", async () => {
       await importListing();
