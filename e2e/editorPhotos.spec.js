@@ -1,5 +1,7 @@
 // Uploading photos in the editor's form.
 
+import { readFile } from "node:fs/promises";
+
 import { createTestImage } from "../server/test/support/mediaFiles.js";
 import { getCardPhotoUrl } from "../utils/photoUrls.js";
 import { finishForm, openEditor, pressButton } from "./support/editor.js";
@@ -62,4 +64,21 @@ test("a failed upload blocks saving until it is retried", async ({
   await finishForm(page, "Save changes");
   const [{ photos }] = await guide.listAllEntries("listings");
   expect(photos).toHaveLength(1);
+});
+
+test("a HEIC photo uploads whatever MIME type the browser reports", async ({
+  page,
+}) => {
+  const chooserPromise = page.waitForEvent("filechooser");
+  await pressButton(page, "Add photos");
+  await (
+    await chooserPromise
+  ).setFiles({
+    name: "IMG_1.HEIC",
+    mimeType: "application/octet-stream",
+    buffer: await readFile(
+      new URL("../server/test/fixtures/four-tiles.heic", import.meta.url),
+    ),
+  });
+  await expect(page.getByRole("img", { name: "Photo 1" })).toBeVisible();
 });

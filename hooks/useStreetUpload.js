@@ -4,7 +4,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 
 import { MAX_STREET_PHOTO_BYTES } from "../constants/limits.js";
-import { pickPhotos, uploadPhoto } from "../services/photoUpload.js";
+import { pickPhotos } from "../services/photoPicker";
+import { uploadPhoto } from "../services/photoUpload.js";
 import { applyWrite } from "../stores/editorEntries.js";
 import { showSnackbar } from "../stores/snackbarStore.js";
 

@@ -1,6 +1,4 @@
-// Picks photos from the device and uploads them as multipart form data.
-
-import { launchImageLibraryAsync } from "expo-image-picker";
+// Uploads a picked photo as multipart form data.
 
 import { BYTES_PER_MB } from "../constants/limits.js";
 import { MINUTE_MS, SECOND_MS } from "../constants/time.js";
@@ -9,24 +7,6 @@ import { apiClient } from "./apiClient.js";
 // A slow upload may take any time, so the timeout restarts on each progress event.
 const STALL_TIMEOUT_MS = 30 * SECOND_MS;
 const PROCESSING_TIMEOUT_MS = 2 * MINUTE_MS;
-
-/** Returns the picked assets, or none if canceled. Browsers ignore `selectionLimit`. */
-export async function pickPhotos(selectionLimit) {
-  // The system pickers need no permission. Quality 1 copies the file without re-encoding it.
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: ["images"],
-    quality: 1,
-    allowsMultipleSelection: selectionLimit > 1,
-    orderedSelection: true,
-    selectionLimit,
-  }).catch((cause) => {
-    throw new Error(
-      "Nothing was added. Choose only JPEG, PNG, WebP or HEIC photos.",
-      { cause },
-    );
-  });
-  return assets ?? [];
-}
 
 function createFormData(asset, fields) {
   const formData = new FormData();

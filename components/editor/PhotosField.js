@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { MAX_PHOTOS_PER_ENTRY } from "../../constants/limits.js";
 import { useFormField } from "../../hooks/useFormField.js";
-import { pickPhotos } from "../../services/photoUpload.js";
+import { pickPhotos } from "../../services/photoPicker";
 import { showSnackbar } from "../../stores/snackbarStore.js";
 import { spacing } from "../../theme/tokens.js";
 import { formatCount } from "../../utils/text.js";
