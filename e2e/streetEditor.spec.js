@@ -20,6 +20,15 @@ import {
 // One press of "Look right" in the editor's preview.
 const TURN_STEP_DEGREES = 35;
 
+async function choosePhoto(page, buffer) {
+  await page.goto("/editor/street-images");
+  const fileChooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Choose a photo" }).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: "street.jpg", mimeType: "image/jpeg", buffer });
+}
+
 test.beforeEach(({ page, backend }) =>
   storeSession(page, backend, EDITOR_EMAIL),
 );
@@ -34,12 +43,7 @@ test("an editor uploads, places, turns and publishes a panorama", async ({
   });
   const signs = [{ bearing: TURN_STEP_DEGREES, color: "red" }];
   const buffer = await createPanorama({ heading: null, width: 1024, signs });
-  await page.goto("/editor/street-images");
-  const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose a photo" }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: "street.jpg", mimeType: "image/jpeg", buffer });
+  await choosePhoto(page, buffer);
 
   await page.getByLabel("Latitude").fill(String(CITY_CENTER.lat));
   await page.getByLabel("Longitude").fill(String(CITY_CENTER.lng));
@@ -95,4 +99,13 @@ test("a street image's pin cannot be removed", async ({ page, backend }) => {
     page.getByRole("button", { name: "Move the pin" }).first(),
   ).toBeVisible();
   await expect(page.getByRole("button", { name: "Remove pin" })).toBeHidden();
+});
+
+test("leaving a placed photo that is not uploaded asks first", async ({
+  page,
+}) => {
+  await choosePhoto(page, await createPanorama({}));
+  await page.getByLabel("Latitude").fill(String(CITY_CENTER.lat));
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page.getByText("Leave without saving?")).toBeVisible();
 });

@@ -8,13 +8,16 @@ import {
   MAX_STREET_PHOTO_BYTES,
 } from "../../../constants/limits.js";
 import { EntryFormContext } from "../../../context/EntryFormContext.js";
+import { useConfirmation } from "../../../hooks/useConfirmation.js";
 import { useEntryForm } from "../../../hooks/useEntryForm.js";
 import { useFormScroll } from "../../../hooks/useFormScroll.js";
 import { useStreetUpload } from "../../../hooks/useStreetUpload.js";
+import { useUnsavedChangesGuard } from "../../../hooks/useUnsavedChangesGuard.js";
 import { radii, spacing } from "../../../theme/tokens.js";
 import { PIN_FIELDS } from "../../../utils/editor/formDefinitions.js";
 import { STREET_IMAGE_SCHEMA } from "../../../utils/streetImageSchema.js";
 import Banner from "../../common/Banner.js";
+import ConfirmSheet from "../../common/ConfirmSheet.js";
 import Photo from "../../common/Photo.js";
 import ScrollBody from "../../common/ScrollBody.js";
 import StatusView from "../../common/StatusView.js";
@@ -34,6 +37,11 @@ export default function StreetUploadForm({ onUploaded }) {
   const { asset, needsPin, isUploading, error } = upload;
   const { form, submitForm } = useEntryForm(PIN_DEFINITION, null);
   const { scrollViewRef, contentRef, scrollToView } = useFormScroll();
+  const { requestConfirmation, sheetProps } = useConfirmation();
+  useUnsavedChangesGuard(
+    isUploading || form.formState.isDirty,
+    requestConfirmation,
+  );
 
   if (!asset) {
     return (
@@ -109,6 +117,7 @@ export default function StreetUploadForm({ onUploaded }) {
               : upload.retryUpload(),
         }}
       />
+      <ConfirmSheet {...sheetProps} />
     </FormProvider>
   );
 }
