@@ -2,6 +2,7 @@
 
 import { Pressable, StyleSheet, View } from "react-native";
 
+import { useServices } from "../../context/ServicesContext.js";
 import { useConnectionStore } from "../../stores/connectionStore.js";
 import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens.js";
 import Pill from "../common/Pill.js";
@@ -20,6 +21,7 @@ export default function PinMapPicker({
   ...mapProps
 }) {
   const isOffline = useConnectionStore((state) => state.isOffline);
+  const isMapShown = useServices().map.isAvailable && !isOffline;
   const showsRemove = Boolean(pin) && canRemove;
   const activateLabel = pin ? "Move the pin" : "Place the pin";
   return (
@@ -39,7 +41,7 @@ export default function PinMapPicker({
             onPress={() => onActiveChange(true)}
           />
         )}
-        {!isOffline && (
+        {isMapShown && (
           <Pill
             label={isActive ? "Done" : activateLabel}
             icon={isActive ? "checkmark" : "location"}
@@ -53,7 +55,7 @@ export default function PinMapPicker({
       {(isActive || showsRemove) && (
         <View style={styles.caption}>
           <Hint style={styles.hint}>
-            {isActive && !isOffline && "Drag the map and tap the spot."}
+            {isActive && isMapShown && "Drag the map and tap the spot."}
           </Hint>
           {showsRemove && <TextButton label="Remove pin" onPress={onRemove} />}
         </View>
