@@ -156,3 +156,24 @@ test("closing the tab asks before discarding unsaved text", async ({
   expect(dialog.type()).toBe("beforeunload");
   await dialog.dismiss();
 });
+
+for (const [kind, label, expectedMessage] of [
+  ["deals", "Last day", "Enter a valid date."],
+  ["events", "End date", "Enter a valid date and time."],
+]) {
+  test(`an impossible ${label} is not saved as an empty one`, async ({
+    page,
+    backend,
+    guide,
+  }) => {
+    const listing = await guide.addListing();
+    const drafts = {
+      deals: await guide.addDeal({ listingId: listing.id, status: "draft" }),
+      events: await guide.addEvent({ status: "draft" }),
+    };
+    await openEditor(page, backend, `/${kind}/${drafts[kind].id}`);
+    await locateField(page, label).pressSequentially("0231");
+    await pressButton(page, "Save draft");
+    await expect(page.getByText(expectedMessage)).toBeVisible();
+  });
+}

@@ -2,6 +2,7 @@
 
 import { StyleSheet } from "react-native";
 
+import { INVALID_DATE_TIME } from "../../constants/time.js";
 import { palette } from "../../theme/palette.js";
 import { fonts } from "../../theme/tokens.js";
 
@@ -16,6 +17,16 @@ export default function DateTimeInput({
   style,
   onChange,
 }) {
+  // Typing from one invalid value to another fires no change event, so this also runs on blur.
+  function reportValue({ target }) {
+    const newValue = target.validity.badInput
+      ? INVALID_DATE_TIME
+      : target.value || null;
+    if (newValue !== value) {
+      onChange(newValue);
+    }
+  }
+
   return (
     <input
       type={mode}
@@ -24,7 +35,8 @@ export default function DateTimeInput({
       max={mode === "date" ? MAX_DATE : undefined}
       value={value ?? ""}
       style={StyleSheet.flatten([styles.input, style])}
-      onChange={(event) => onChange(event.target.value || null)}
+      onChange={reportValue}
+      onBlur={reportValue}
     />
   );
 }

@@ -75,7 +75,7 @@ export default function DateRangeSheet({
       <DateField
         label="First day"
         value={range.from}
-        onChange={handleFirstDayChange}
+        onChange={(from) => handleFirstDayChange(from || null)}
       />
       <DateField
         label="Last day"
@@ -83,7 +83,7 @@ export default function DateRangeSheet({
         error={
           isReversed ? "The last day can't be before the first day." : null
         }
-        onChange={(to) => onChange({ to })}
+        onChange={(to) => onChange({ to: to || null })}
       />
     </Sheet>
   );

@@ -1,6 +1,7 @@
 // A codec converts one field between its API form and the value that its control edits.
 // `toValue` also accepts undefined. `findError` reports a value that `toInput` cannot convert.
 
+import { INVALID_DATE_TIME } from "../../constants/time.js";
 import { parseCityDateTime, toCityDateTime } from "../cityTime.js";
 import {
   buildWeek,
@@ -33,6 +34,12 @@ export const CHOICE_CODEC = {
 };
 
 /** Each photo is `{ key, url }`, or `{ key, asset }` until its upload succeeds. */
+export const DATE_CODEC = {
+  ...CHOICE_CODEC,
+  findError: (date) =>
+    date === INVALID_DATE_TIME ? "Enter a valid date." : null,
+};
+
 export const PHOTOS_CODEC = {
   toValue: (urls) => (urls ?? []).map((url) => ({ key: url, url })),
   toInput: (photos) => photos.map(({ url }) => url),
@@ -74,10 +81,10 @@ export const INSTANT_CODEC = {
   },
 
   findError({ date, time }) {
-    if (!date) {
-      return time ? "Choose a date too." : null;
+    if (date === null) {
+      return time === null ? null : "Choose a date too.";
     }
-    if (!time) {
+    if (time === null) {
       return "Choose a time too.";
     }
     const dateTime = parseCityDateTime(`${date}T${time}`);

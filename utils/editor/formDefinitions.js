@@ -3,6 +3,7 @@
 import { CONTENT_SCHEMAS } from "../contentSchemas.js";
 import {
   CHOICE_CODEC,
+  DATE_CODEC,
   HOURS_CODEC,
   INSTANT_CODEC,
   PHOTOS_CODEC,
@@ -59,8 +60,8 @@ export const FORM_DEFINITIONS = {
       title: { label: "Title", codec: TEXT_CODEC },
       listingId: { label: "Listing", codec: CHOICE_CODEC },
       terms: { label: "Terms", codec: TEXT_CODEC },
-      validFrom: { label: "First day", codec: CHOICE_CODEC },
-      validTo: { label: "Last day", codec: CHOICE_CODEC },
+      validFrom: { label: "First day", codec: DATE_CODEC },
+      validTo: { label: "Last day", codec: DATE_CODEC },
       code: { label: "Code", codec: TEXT_CODEC },
       maxPerDevice: { label: "Uses per phone", codec: TEXT_CODEC },
     },
