@@ -65,7 +65,11 @@ export async function renderApp({
     store.setState(store.getInitialState()),
   );
   const requests = mockApi({
-    ...(guide && createGuideHandlers(guide)),
+    ...(guide && {
+      ...createGuideHandlers(guide),
+      // Home requests the weather, and an unanswered request would mark the app offline.
+      "GET /weather": () => ({ status: 502, data: {} }),
+    }),
     ...api,
   });
   mockLocation({ position, permission: locationPermission });
