@@ -9,7 +9,6 @@ import {
   describeBulkResult,
   getBulkConfirmation,
 } from "../utils/editor/saveMessages.js";
-import { formatEntryCount } from "../utils/editor/entryText.js";
 
 /** `requestConfirmation` comes from `useConfirmation`. The returned `rows` are `shownRows` with the refused ones first. */
 export function useBulkStatus(shownRows, requestConfirmation) {
