@@ -7,6 +7,7 @@ import { usePositionStore } from "../stores/positionStore.js";
 import useAnimationFrames from "./useAnimationFrames.js";
 import { useCameraAccess } from "./useCameraAccess.js";
 import useDevicePose from "./useDevicePose.js";
+import { useIsCompassPoor } from "./useIsCompassPoor.js";
 
 const LEVEL_POSE = { heading: 0, pitch: 0, roll: 0 };
 const CAMERA_PROBLEMS = {
@@ -32,6 +33,8 @@ export function useArSession({ isActive, isCameraMode }) {
     location,
     onPose: frameStore.advanceFrame,
   });
+  const hasAccess = camera.status === "granted" && compass.status === "active";
+  const isCompassPoor = useIsCompassPoor(isActive && isCameraMode && hasAccess);
   useAnimationFrames(isActive && !isCameraMode, (elapsedMs) =>
     frameStore.advanceFrame(LEVEL_POSE, elapsedMs),
   );
@@ -48,9 +51,9 @@ export function useArSession({ isActive, isCameraMode }) {
 
   return {
     frameStore,
-    hasAccess: camera.status === "granted" && compass.status === "active",
+    hasAccess,
     problem: cameraProblem ?? COMPASS_PROBLEMS[compass.status],
-    isCompassPoor: isCameraMode && compass.isCompassPoor,
+    isCompassPoor,
     retryAccess: cameraProblem ? camera.checkAccess : compass.requestAccess,
     reportCameraFailure: camera.reportFailure,
   };

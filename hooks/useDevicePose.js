@@ -13,8 +13,6 @@ import { getDeclinationDegrees } from "../utils/declination.js";
 import useAnimationFrames from "./useAnimationFrames.js";
 
 const FIRST_SAMPLE_TIMEOUT_MS = 3000;
-// The reported accuracy flickers near its threshold, so "poor" clears only after this long without it.
-const COMPASS_RECOVERY_MS = 4000;
 
 /**
  * Runs the sensors while `isEnabled` and calls `onPose({ heading, pitch, roll }, elapsedMs)`.
@@ -27,7 +25,6 @@ export default function useDevicePose({
   onPose,
 }) {
   const [status, setStatus] = useState("starting");
-  const [isCompassPoor, setIsCompassPoor] = useState(false);
   const [requestCount, setRequestCount] = useState(0);
   const readingRef = useRef(null);
   const { lat, lng } = location;
@@ -44,7 +41,6 @@ export default function useDevicePose({
     let isStopped = false;
     let stopWatching;
     let timeoutId;
-    let recoveryTimeoutId = null;
 
     function handleOrientation(sample) {
       if (isStopped) {
@@ -54,19 +50,6 @@ export default function useDevicePose({
         setStatus("active");
       }
       readingRef.current = { sample, filterOrientation };
-    }
-
-    function handleCompassAccuracy({ isPoor }) {
-      if (isPoor) {
-        clearTimeout(recoveryTimeoutId);
-        recoveryTimeoutId = null;
-        setIsCompassPoor(true);
-      } else {
-        recoveryTimeoutId ??= setTimeout(
-          () => setIsCompassPoor(false),
-          COMPASS_RECOVERY_MS,
-        );
-      }
     }
 
     function handleUnavailable() {
@@ -86,7 +69,6 @@ export default function useDevicePose({
       timeoutId = setTimeout(handleUnavailable, FIRST_SAMPLE_TIMEOUT_MS);
       stopWatching = watchOrientation({
         onOrientation: handleOrientation,
-        onCompassAccuracy: handleCompassAccuracy,
         onUnavailable: handleUnavailable,
       });
     });
@@ -95,7 +77,6 @@ export default function useDevicePose({
       isStopped = true;
       readingRef.current = null;
       clearTimeout(timeoutId);
-      clearTimeout(recoveryTimeoutId);
       stopWatching?.();
     };
   }, [isEnabled, requestCount]);
@@ -114,5 +95,5 @@ export default function useDevicePose({
     setRequestCount((count) => count + 1);
   }
 
-  return { status, isCompassPoor, requestAccess };
+  return { status, requestAccess };
 }

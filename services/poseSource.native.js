@@ -77,27 +77,23 @@ export async function requestOrientationPermission() {
   return "granted";
 }
 
+function removeSubscriptions(subscriptions) {
+  subscriptions.forEach((subscription) => subscription.remove());
+}
+
 /** Starts the sensors and returns a function that stops them. */
-export function watchOrientation({
-  onOrientation,
-  onCompassAccuracy,
-  onUnavailable,
-}) {
-  const sensorStartup = subscribeToOrientation(onOrientation).catch(() => []);
-  const accuracyStartup = subscribeToCompassAccuracy(onCompassAccuracy).catch(
-    () => [],
-  );
-  sensorStartup.then((subscriptions) => {
+export function watchOrientation({ onOrientation, onUnavailable }) {
+  const startup = subscribeToOrientation(onOrientation).catch(() => []);
+  startup.then((subscriptions) => {
     if (subscriptions.length === 0) {
       onUnavailable();
     }
   });
+  return () => startup.then(removeSubscriptions);
+}
 
-  return function stopWatching() {
-    for (const startup of [sensorStartup, accuracyStartup]) {
-      startup.then((subscriptions) =>
-        subscriptions.forEach((subscription) => subscription.remove()),
-      );
-    }
-  };
+/** Calls `onCompassAccuracy({ isPoor })` until the returned function is called. */
+export function watchCompassAccuracy(onCompassAccuracy) {
+  const startup = subscribeToCompassAccuracy(onCompassAccuracy).catch(() => []);
+  return () => startup.then(removeSubscriptions);
 }

@@ -19,11 +19,7 @@ export async function requestOrientationPermission() {
 }
 
 /** Starts listening and returns a function that stops it. */
-export function watchOrientation({
-  onOrientation,
-  onCompassAccuracy,
-  onUnavailable,
-}) {
+export function watchOrientation({ onOrientation, onUnavailable }) {
   const hasAbsoluteEvent = "ondeviceorientationabsolute" in window;
   const eventName = hasAbsoluteEvent
     ? "deviceorientationabsolute"
@@ -41,9 +37,17 @@ export function watchOrientation({
     onOrientation(
       applyScreenAngle(orientation, window.screen.orientation?.angle ?? 0),
     );
-    // Only Safari reports accuracy. A negative value means that the compass is uncalibrated.
-    const errorDegrees = event.webkitCompassAccuracy;
+  }
+
+  window.addEventListener(eventName, handleEvent);
+  return () => window.removeEventListener(eventName, handleEvent);
+}
+
+/** Calls `onCompassAccuracy({ isPoor })` until the returned function is called. Only Safari reports accuracy. */
+export function watchCompassAccuracy(onCompassAccuracy) {
+  function handleEvent({ webkitCompassAccuracy: errorDegrees }) {
     if (Number.isFinite(errorDegrees)) {
+      // A negative value means that the compass is uncalibrated.
       onCompassAccuracy({
         isPoor:
           errorDegrees < 0 || errorDegrees > MAX_GOOD_COMPASS_ERROR_DEGREES,
@@ -51,6 +55,6 @@ export function watchOrientation({
     }
   }
 
-  window.addEventListener(eventName, handleEvent);
-  return () => window.removeEventListener(eventName, handleEvent);
+  window.addEventListener("deviceorientation", handleEvent);
+  return () => window.removeEventListener("deviceorientation", handleEvent);
 }

@@ -192,12 +192,19 @@ describe("AR accuracy", () => {
     ).toBeOnTheScreen();
   });
 
-  it("warns of a poor compass", async () => {
-    await openArView();
-    const [onHeading] = Location.watchHeadingAsync.mock.lastCall;
-    await act(async () => onHeading({ accuracy: 1 }));
-    expect(screen.getByText(/figure eight/)).toBeOnTheScreen();
-  });
+  it.each(["granted", "undetermined"])(
+    "warns of a poor compass when location permission starts %s",
+    async (locationPermission) => {
+      Location.watchHeadingAsync.mockClear();
+      await openArView({ locationPermission });
+      await waitFor(() =>
+        expect(Location.watchHeadingAsync).toHaveBeenCalled(),
+      );
+      const [onHeading] = Location.watchHeadingAsync.mock.lastCall;
+      await act(async () => onHeading({ accuracy: 1 }));
+      expect(screen.getByText(/figure eight/)).toBeOnTheScreen();
+    },
+  );
 
   it("asks the visitor to raise a phone that points at the ground", async () => {
     await openArView();
