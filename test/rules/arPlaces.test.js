@@ -20,7 +20,7 @@ import { getDestinationPoint, getDistanceMeters } from "../../utils/geo.js";
 import { getAngleError } from "../support/cameraOracle.js";
 
 /** Each site is `[bearing, meters]` from the city center, and its index is its listing's id. */
-function locateSites(sites, { accuracyMeters, targetId } = {}) {
+function locateSites(sites, { accuracyMeters, targetId, hereIds } = {}) {
   return locatePlaces({
     listings: sites.map((site, id) => ({
       id,
@@ -29,6 +29,7 @@ function locateSites(sites, { accuracyMeters, targetId } = {}) {
     position: { ...CITY_CENTER, accuracyMeters },
     rangeMeters: AR_MAX_RANGE_METERS,
     targetId,
+    hereIds,
   });
 }
 
@@ -90,6 +91,17 @@ describe("AR places", () => {
     expect(hereStates).to.deep.equal([false, true, true, false]);
   });
 
+  it("keeps a place here for at most 15 m beyond a large error", () => {
+    const places = locateSites(
+      [
+        [0, 94],
+        [0, 96],
+      ],
+      { accuracyMeters: 80, hereIds: [0, 1] },
+    );
+    expect(places.map(({ isHere }) => isHere)).to.deep.equal([true, false]);
+  });
+
   it("partitions places around a heading near north", () => {
     const places = locateSites([
       [350, 100],
@@ -134,6 +146,14 @@ describe("AR position", () => {
       return position.accuracyMeters;
     });
     expect(heldMeters).to.deep.equal([22, 28, 28, 28, 8]);
+  });
+
+  it("forgets a peak error within 30 seconds", () => {
+    const position = smoothPosition(
+      { ...start, accuracyMeters: 100 },
+      { ...start, accuracyMeters: 56, timestampMs: 30_000 },
+    );
+    expect(position.accuracyMeters).to.be.within(56, 59);
   });
 
   it("follows a step that exceeds the fix's error", () => {

@@ -15,6 +15,7 @@ const MIN_HERE_RADIUS_METERS = 9;
 const MAX_HERE_RADIUS_METERS = 100;
 // A place stays here until it is this much farther, so that position noise does not toggle it.
 const HERE_EXIT_FACTOR = 1.5;
+const MAX_EXIT_MARGIN_METERS = 15;
 
 /**
  * Returns `{ listing, distanceMeters, bearing, isHere, isTarget }` for `listings` within
@@ -34,7 +35,10 @@ export function locatePlaces({
     MIN_HERE_RADIUS_METERS,
     MAX_HERE_RADIUS_METERS,
   );
-  const exitRadiusMeters = hereRadiusMeters * HERE_EXIT_FACTOR;
+  const exitRadiusMeters = Math.min(
+    hereRadiusMeters * HERE_EXIT_FACTOR,
+    hereRadiusMeters + MAX_EXIT_MARGIN_METERS,
+  );
   const metersPerDegreeLongitude =
     METERS_PER_DEGREE_LATITUDE * Math.cos(position.lat * RADIANS_PER_DEGREE);
   const places = [];

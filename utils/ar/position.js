@@ -7,6 +7,7 @@ const MAX_FIX_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_GOOD_ACCURACY_METERS = 30;
 const MAX_USABLE_ACCURACY_METERS = 300;
 const ACCURACY_RELEASE_FACTOR = 0.55;
+const ACCURACY_DECAY_SECONDS = 10;
 const MAX_WALKING_METERS_PER_SECOND = 2;
 
 /**
@@ -32,22 +33,33 @@ export function isFixCoarse({ accuracyMeters }) {
   return accuracyMeters > MAX_USABLE_ACCURACY_METERS;
 }
 
+function getElapsedSeconds(position, fix) {
+  return Math.max(fix.timestampMs - position.timestampMs, 0) / SECOND_MS;
+}
+
 /** The weight of `fix` is the share of its displacement that walking, as opposed to its error, can explain. */
 function getFixWeight(position, fix) {
   if (getDistanceMeters(position, fix) >= 2 * fix.accuracyMeters) {
     return 1;
   }
-  const elapsedSeconds =
-    Math.max(fix.timestampMs - position.timestampMs, 0) / SECOND_MS;
-  const walkableMeters = MAX_WALKING_METERS_PER_SECOND * elapsedSeconds;
+  const walkableMeters =
+    MAX_WALKING_METERS_PER_SECOND * getElapsedSeconds(position, fix);
   return walkableMeters / (walkableMeters + fix.accuracyMeters / 2);
 }
 
-/** The reported error varies from fix to fix, so its peak is held until it clearly improves. */
-function holdAccuracy(heldMeters, reportedMeters) {
-  return reportedMeters < heldMeters * ACCURACY_RELEASE_FACTOR
-    ? reportedMeters
-    : Math.max(heldMeters, reportedMeters);
+/** The reported error varies from fix to fix, so its peak decays slowly unless it clearly improves. */
+function smoothAccuracy(position, fix) {
+  if (fix.accuracyMeters < position.accuracyMeters * ACCURACY_RELEASE_FACTOR) {
+    return fix.accuracyMeters;
+  }
+  const excessMeters = Math.max(
+    position.accuracyMeters - fix.accuracyMeters,
+    0,
+  );
+  const decay = Math.exp(
+    -getElapsedSeconds(position, fix) / ACCURACY_DECAY_SECONDS,
+  );
+  return fix.accuracyMeters + excessMeters * decay;
 }
 
 /** Moves `position` toward `fix`, each `{ lat, lng, accuracyMeters, timestampMs }`. */
@@ -59,7 +71,7 @@ export function smoothPosition(position, fix) {
   return {
     lat: position.lat + (fix.lat - position.lat) * weight,
     lng: position.lng + (fix.lng - position.lng) * weight,
-    accuracyMeters: holdAccuracy(position.accuracyMeters, fix.accuracyMeters),
+    accuracyMeters: smoothAccuracy(position, fix),
     timestampMs: fix.timestampMs,
   };
 }
