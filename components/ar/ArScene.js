@@ -3,7 +3,6 @@
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { DEFAULT_AR_FILTERS } from "../../constants/ar.js";
 import { useArPlaces } from "../../hooks/useArPlaces.js";
 import { useArPosition } from "../../hooks/useArPosition.js";
 import { useInitialHeading } from "../../hooks/useInitialHeading.js";
@@ -23,19 +22,16 @@ const DRAWN_HORIZON_HEIGHT_FRACTION = 0.62;
 export default function ArScene({
   frameStore,
   targetId,
-  initialCategory,
+  filters,
   isActive,
   isCameraMode,
   isCompassPoor,
+  onFiltersChange,
   onCameraFailure,
   onToggleCamera,
   onOpenListing,
   onMoveTo,
 }) {
-  const [filters, setFilters] = useState({
-    ...DEFAULT_AR_FILTERS,
-    category: initialCategory,
-  });
   const [isAligning, setIsAligning] = useState(false);
   const [size, setSize] = useState(null);
   const [bounds, setBounds] = useState(null);
@@ -85,10 +81,6 @@ export default function ArScene({
     onTurn: handleTurn,
   });
 
-  function handleFiltersChange(changes) {
-    setFilters({ ...filters, ...changes });
-  }
-
   return (
     <View
       role="main"
@@ -117,7 +109,7 @@ export default function ArScene({
           />
         }
         onFreeAreaLayout={createLayoutHandler(setBounds)}
-        onFiltersChange={handleFiltersChange}
+        onFiltersChange={onFiltersChange}
         onAligningChange={setIsAligning}
         onToggleCamera={onToggleCamera}
         onOpenListing={onOpenListing}

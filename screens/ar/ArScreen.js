@@ -6,6 +6,7 @@ import AccessProblem from "../../components/ar/AccessProblem.js";
 import ArScene from "../../components/ar/ArScene.js";
 import GuideGate from "../../components/common/GuideGate.js";
 import Screen from "../../components/common/Screen.js";
+import { DEFAULT_AR_FILTERS } from "../../constants/ar.js";
 import { CATEGORY_KEYS } from "../../constants/categories.js";
 import { useArSession } from "../../hooks/useArSession.js";
 import { useIsScreenActive } from "../../hooks/useIsScreenActive.js";
@@ -14,6 +15,10 @@ import { useGuideStore } from "../../stores/guideStore.js";
 export default function ArScreen({ navigation, route }) {
   const { listingId, category } = route.params ?? {};
   const [isCameraMode, setIsCameraMode] = useState(true);
+  const [filters, setFilters] = useState({
+    ...DEFAULT_AR_FILTERS,
+    category: CATEGORY_KEYS.includes(category) ? category : null,
+  });
   const isActive = useIsScreenActive();
   const isGuideLoaded = useGuideStore(
     (state) => state.listings.syncedAt !== null,
@@ -45,10 +50,11 @@ export default function ArScreen({ navigation, route }) {
     <ArScene
       frameStore={session.frameStore}
       targetId={listingId}
-      initialCategory={CATEGORY_KEYS.includes(category) ? category : null}
+      filters={filters}
       isActive={isActive}
       isCameraMode={isCameraMode}
       isCompassPoor={session.isCompassPoor}
+      onFiltersChange={(changes) => setFilters({ ...filters, ...changes })}
       onCameraFailure={session.reportCameraFailure}
       onToggleCamera={() => setIsCameraMode(!isCameraMode)}
       onOpenListing={handleOpenListing}

@@ -73,6 +73,16 @@ describe("AR camera and sensors", () => {
     expect(await screen.findByTestId("camera-feed")).toBeOnTheScreen();
   });
 
+  it("keeps the filters through a camera failure", async () => {
+    await openArView();
+    fireEvent.press(screen.getByRole("checkbox", { name: "Open now" }));
+    fireEvent(screen.getByTestId("camera-feed"), "mountError");
+    fireEvent.press(await screen.findByLabelText("Try again"));
+    expect(
+      await screen.findByRole("checkbox", { name: "Open now" }),
+    ).toBeChecked();
+  });
+
   it("looks around without prompting for the camera on a phone with no compass", async () => {
     mockSensors({ hasCompass: false });
     mockCameraPermission("undetermined");
