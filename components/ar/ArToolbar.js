@@ -78,9 +78,9 @@ export default function ArToolbar({
             onPress={onAlign}
           />
         ) : (
-          <Pill
-            label="Move"
-            aria-label="Move to…"
+          <IconButton
+            label="Move to…"
+            icon="location-outline"
             isFloating
             onPress={onMoveTo}
           />
