@@ -223,3 +223,30 @@ test("a flat photo shows flat and zooms", async ({ page, backend, guide }) => {
     .poll(() => measureRedWidth(page))
     .toBeCloseTo(2 * initialWidth, -1);
 });
+
+test("the zoom returns after a cropped panorama", async ({
+  page,
+  backend,
+  guide,
+}) => {
+  await publishStreet(backend, [[0, 0, 120]]);
+  const crop = sharp({
+    create: { width: 512, height: 100, channels: 3, background: "blue" },
+  });
+  await publishPhoto(
+    backend,
+    await createPhoto(
+      { point: getOffsetPoint(0, 12), panoramaTags: { PoseHeadingDegrees: 0 } },
+      crop,
+    ),
+  );
+  await openCafe(page, guide);
+  await expectSignColor(page, "red");
+  const initialWidth = await measureRedWidth(page);
+
+  await getButton(page, "Walk north").click();
+  await expectSignColor(page, "blue");
+  await getButton(page, "Walk south").click();
+  await expectSignColor(page, "red");
+  await expect.poll(() => measureRedWidth(page)).toBeCloseTo(initialWidth, -1);
+});

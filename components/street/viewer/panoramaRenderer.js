@@ -68,6 +68,8 @@ export function createPanoramaRenderer(container, { onDoubleTap }) {
   });
   let currentImage = null;
   let targetDirection = null;
+  // The field of view that the visitor chose, which a cropped panorama may not allow.
+  let preferredFov = 0;
 
   function getFieldOfView() {
     const vertical = viewer.dataHelper.zoomLevelToFov(viewer.getZoomLevel());
@@ -93,12 +95,16 @@ export function createPanoramaRenderer(container, { onDoubleTap }) {
     clampDirection(direction, getFieldOfView(), currentImage);
 
   function limitZoom({ topDegrees, bottomDegrees, horizontalDegrees }) {
+    const currentFov = getFieldOfView().vertical;
+    const isAtLimit = viewer.getZoomLevel() === 0;
+    preferredFov = isAtLimit ? Math.max(preferredFov, currentFov) : currentFov;
     const maxFov = Math.min(
       MAX_FIELD_OF_VIEW_DEGREES,
       topDegrees - bottomDegrees,
       viewer.dataHelper.hFovToVFov(Math.min(horizontalDegrees, 179)),
     );
     viewer.setOption("maxFov", Math.max(maxFov, MIN_FIELD_OF_VIEW_DEGREES + 1));
+    viewer.zoom(viewer.dataHelper.fovToZoomLevel(preferredFov));
   }
 
   function turnTowardTarget({ elapsed }) {
