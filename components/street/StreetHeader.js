@@ -12,6 +12,7 @@ import {
   spacing,
 } from "../../theme/tokens.js";
 import { getBearingDegrees, getDistanceMeters } from "../../utils/geo.js";
+import { layOutInset } from "../../utils/streetInset.js";
 import { isFacingAway } from "../../utils/streetWalk.js";
 import { joinDetails } from "../../utils/text.js";
 import { formatDistance } from "../../utils/units.js";
@@ -32,7 +33,8 @@ function getNotice(walk, motion, listing) {
       action: { label: "OK", onPress: motion.stopMotion },
     };
   }
-  const hint = walk.images.length > 1 ? " Tap the map to move." : "";
+  const { dots } = layOutInset(walk.image, walk.images, listing);
+  const hint = dots.length > 0 ? " Tap the map to move." : "";
   if (walk.isPlain) {
     return {
       message: `This device shows still pictures only.${hint}`,
@@ -60,6 +62,7 @@ export default function StreetHeader({
   listing,
   walk,
   motion,
+  onLayout,
   onFaceDirection,
   onOpenListing,
 }) {
@@ -87,7 +90,10 @@ export default function StreetHeader({
   }
 
   return (
-    <View style={[styles.header, { top: insets.top + spacing.md }]}>
+    <View
+      style={[styles.header, { top: insets.top + spacing.md }]}
+      onLayout={onLayout}
+    >
       <View style={styles.row}>
         <BackButton label="Close Street View" icon="close" isFloating />
         <Touchable

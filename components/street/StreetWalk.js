@@ -25,9 +25,6 @@ import StreetInset from "./StreetInset.js";
 import StreetStatus from "./StreetStatus.js";
 import StreetViewer from "./StreetViewer.js";
 
-const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.md;
-const NOTICE_HEIGHT = MIN_TOUCH_SIZE + spacing.sm;
-
 export default function StreetWalk({ listing, firstSet, onOpenListing }) {
   const walk = useStreetWalk(firstSet, listing);
   const { image, images, pendingImage, isPlain } = walk;
@@ -37,6 +34,7 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
   const viewerRef = useRef(null);
   const [viewStore] = useState(() => createStore(() => ({ cone: null })));
   const [savedView, setSavedView] = useState(null);
+  const [headerHeight, setHeaderHeight] = useState(MIN_TOUCH_SIZE);
 
   const faceDirection = (direction) =>
     viewerRef.current?.faceDirection(direction);
@@ -64,6 +62,8 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
         {/* A covered screen releases its viewer, so the stack never holds more than one. */}
         {isFocused && walk.status !== "failed" && (
           <StreetViewer
+            // A retry needs a new ref and a new ready timeout.
+            key={isPlain}
             ref={viewerRef}
             image={requestedImage}
             isPlain={isPlain}
@@ -81,10 +81,7 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
               places,
               arrows,
               insets: {
-                top:
-                  insets.top +
-                  HEADER_HEIGHT +
-                  (walk.isOffline ? NOTICE_HEIGHT : 0),
+                top: insets.top + headerHeight + 2 * spacing.md,
                 bottom: INSET_SIZE + spacing.md,
               },
             }}
@@ -106,6 +103,9 @@ export default function StreetWalk({ listing, firstSet, onOpenListing }) {
               listing={listing}
               walk={walk}
               motion={motion}
+              onLayout={({ nativeEvent }) =>
+                setHeaderHeight(nativeEvent.layout.height)
+              }
               onFaceDirection={faceDirection}
               onOpenListing={onOpenListing}
             />

@@ -119,6 +119,31 @@ describe("Street View", () => {
     );
   });
 
+  it("controls the new WebView after a retry from the plain picture", async () => {
+    await openStreetView(cafe);
+    await loadPage();
+    await callAction("onImageResult", getPageProps().image.id, "unsupported");
+    fireEvent.press(screen.getByRole("button", { name: "Try again" }));
+    await loadPage();
+    fireEvent.press(screen.getByRole("button", { name: "Zoom in" }));
+    expect(mockInjectJavaScript).toHaveBeenLastCalledWith(
+      "window._domRefProxy.zoomView(1)",
+    );
+  });
+
+  it("keeps markers below the header when a notice makes it taller", async () => {
+    await openStreetView(cafe);
+    await loadPage();
+    await act(async () =>
+      fireEvent(
+        screen.getByRole("button", { name: "Close Street View" }),
+        "layout",
+        { nativeEvent: { layout: { height: 130 } } },
+      ),
+    );
+    expect(getPageProps().overlay.insets.top).toBeGreaterThan(130);
+  });
+
   it("shows a plain picture when the WebView stays blank", async () => {
     // Fake timers would stall the rest of the app, so only this delay is shortened.
     const originalSetTimeout = setTimeout;
