@@ -6,6 +6,7 @@ export const MAP_STYLE_URL = "mapbox://styles/mapbox/streets-v12";
 export const MAX_MAP_ZOOM = 19;
 export const DISTRICT_ZOOM = 14;
 export const STREET_ZOOM = 15;
+export const MAX_ROUTE_ZOOM = 17;
 export const CAMERA_DURATION_MS = 500;
 
 // Clustering stays on at the deepest zoom, so pins on one coordinate always show their count.

@@ -72,22 +72,3 @@ export async function resolvePinTap({ point, features, clusters }) {
   const leaves = await clusters.getLeaves(feature);
   return { ids: leaves.map((leaf) => leaf.properties.id) };
 }
-
-// About 50 m, so that fitting two nearby points does not zoom in to the limit.
-const BOUNDS_MARGIN_DEGREES = 0.0005;
-
-/** Returns `{ ne, sw }` as `[lng, lat]` pairs. */
-export function getBounds(points) {
-  const lats = points.map(({ lat }) => lat);
-  const lngs = points.map(({ lng }) => lng);
-  return {
-    ne: [
-      Math.max(...lngs) + BOUNDS_MARGIN_DEGREES,
-      Math.min(90, Math.max(...lats) + BOUNDS_MARGIN_DEGREES),
-    ],
-    sw: [
-      Math.min(...lngs) - BOUNDS_MARGIN_DEGREES,
-      Math.max(-90, Math.min(...lats) - BOUNDS_MARGIN_DEGREES),
-    ],
-  };
-}

@@ -11,25 +11,11 @@ import { useConnectionStore } from "../../stores/connectionStore.js";
 import { setVirtualOrigin } from "../../stores/originStore.js";
 import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens.js";
 import IconButton from "../common/IconButton.js";
+import { BUTTON_COLUMN_HEIGHT, getMapAreas } from "./mapAreas.js";
 import MapSurface from "./MapSurface.js";
 
 const MAX_PANEL_WIDTH = 520;
 const ATTRIBUTION_HEIGHT = 32;
-const BUTTON_COLUMN_HEIGHT =
-  4 * (MIN_TOUCH_SIZE + spacing.sm) + ATTRIBUTION_HEIGHT;
-// The height of a card that shows a route, which is fitted before the card has grown.
-const ROUTE_CARD_HEIGHT = 250;
-
-function getRoutePadding({ pageHeight, headerBottom }, bottomInset) {
-  if (!pageHeight || !headerBottom) {
-    return null;
-  }
-  const top = headerBottom + spacing.xxl;
-  const bottom = ROUTE_CARD_HEIGHT + bottomInset + spacing.xxl;
-  // Padding must leave the route some room on a short screen.
-  const scale = Math.min(1, (0.85 * pageHeight) / (top + bottom));
-  return { top: top * scale, bottom: bottom * scale, left: 48, right: 96 };
-}
 
 export default function FullMap({
   header,
@@ -43,6 +29,7 @@ export default function FullMap({
   const insets = useScreenInsets();
   const origin = useOrigin();
   const mapRef = useRef(null);
+  const gapRef = useRef(null);
   const isOffline = useConnectionStore((state) => state.isOffline);
   const isMapShown = useServices().map.isAvailable && !isOffline;
   const [layout, setLayout] = useState({
@@ -52,14 +39,28 @@ export default function FullMap({
   });
   const { camera, recenterCamera } = useMapCamera({
     origin,
-    destination: directions && selectedPin,
-    padding: getRoutePadding(layout, insets.bottom),
+    selectedPin,
+    hasRoute: Boolean(directions),
+    hasLayout: layout.pageHeight > 0,
+    measureAreas,
   });
 
   const hasRoomForZoom =
     !card ||
     layout.pageHeight - layout.headerBottom - layout.cardHeight >=
-      BUTTON_COLUMN_HEIGHT;
+      BUTTON_COLUMN_HEIGHT + ATTRIBUTION_HEIGHT;
+
+  // Reads the element, because onLayout reports a new header or card only after the effects have run.
+  function measureAreas() {
+    const { offsetTop, offsetWidth, offsetHeight } = gapRef.current;
+    return getMapAreas({
+      width: offsetWidth,
+      height: layout.pageHeight,
+      clearTop: offsetTop,
+      clearBottom: offsetTop + offsetHeight,
+      bottomInset: insets.bottom,
+    });
+  }
 
   function updateLayout(changes) {
     setLayout((currentLayout) => ({ ...currentLayout, ...changes }));
@@ -93,7 +94,7 @@ export default function FullMap({
         >
           {header}
         </View>
-        <View style={styles.buttons}>
+        <View ref={gapRef} testID="map-gap" style={styles.buttons}>
           {isMapShown && (
             <>
               <IconButton

@@ -22,7 +22,6 @@ import { PIN_PIXEL_RATIO, pinImages } from "../../theme/pinImages.js";
 import { spacing } from "../../theme/tokens.js";
 import {
   fromLngLat,
-  getBounds,
   resolvePinTap,
   toLngLat,
 } from "../../utils/mapFeatures.js";
@@ -33,6 +32,13 @@ const LAYER_COMPONENTS = {
   symbol: SymbolLayer,
 };
 const LOGO_WIDTH = 88;
+// On Android, a camera stop without padding inherits the current padding, which offsets its center.
+const NO_PADDING = {
+  paddingTop: 0,
+  paddingRight: 0,
+  paddingBottom: 0,
+  paddingLeft: 0,
+};
 const IMAGES = Object.fromEntries(
   Object.entries(pinImages).map(([name, image]) => [
     name,
@@ -59,18 +65,11 @@ function renderLayer({ id, type, filter, layout, paint }) {
   );
 }
 
-function toCameraStop({ center, zoom, points, padding }) {
-  if (center) {
-    return { centerCoordinate: toLngLat(center), zoomLevel: zoom };
-  }
+function toCameraStop({ center, zoom }) {
   return {
-    bounds: getBounds(points),
-    padding: {
-      paddingTop: padding.top,
-      paddingRight: padding.right,
-      paddingBottom: padding.bottom,
-      paddingLeft: padding.left,
-    },
+    centerCoordinate: toLngLat(center),
+    zoomLevel: zoom,
+    padding: NO_PADDING,
   };
 }
 

@@ -11,7 +11,6 @@ import {
 import { PIN_PIXEL_RATIO, pinImages } from "../../theme/pinImages.js";
 import {
   createPinCollection,
-  getBounds,
   resolvePinTap,
   toLngLat,
 } from "../../utils/mapFeatures.js";
@@ -28,17 +27,12 @@ const PIN_SOURCE_OPTIONS = {
 
 export function moveCamera(
   map,
-  { center, zoom, points, padding },
+  { center, zoom },
   duration = CAMERA_DURATION_MS,
 ) {
   // A map that was just hidden still has its fallback size, which would offset the move.
   map.resize();
-  if (center) {
-    map.easeTo({ center: toLngLat(center), zoom, duration });
-  } else {
-    const { ne, sw } = getBounds(points);
-    map.fitBounds([sw, ne], { padding, duration });
-  }
+  map.easeTo({ center: toLngLat(center), zoom, duration });
 }
 
 export function createGlMap({ engine, container, label, isInteractive }) {

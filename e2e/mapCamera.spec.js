@@ -1,0 +1,66 @@
+// When the full-screen map's camera moves, and where to.
+
+import sharp from "sharp";
+
+import { CITY_CENTER } from "../constants/city.js";
+import { palette, tones } from "../theme/palette.js";
+import { getDestinationPoint } from "../utils/geo.js";
+import { expect, test } from "./support/fixtures.js";
+
+const PIN_COLOR = tones.dine.color;
+const COLOR_TOLERANCE = 6;
+const MIN_MARKER_PIXELS = 100;
+
+// With reduced motion the camera jumps, so a screenshot never catches it halfway.
+test.use({ contextOptions: { reducedMotion: "reduce" } });
+
+/** Returns the center of the marker of `color` between the header and the card, or null. */
+async function findMarker(page, color) {
+  const clip = await page
+    .getByTestId("map-gap")
+    .filter({ visible: true })
+    .boundingBox();
+  const { data, info } = await sharp(await page.screenshot({ clip }))
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const channels = [...Buffer.from(color.slice(1), "hex")];
+  const columns = [];
+  const rows = [];
+  for (let index = 0; index < info.width * info.height; index += 1) {
+    const isMatch = channels.every(
+      (value, channel) =>
+        Math.abs(value - data[index * info.channels + channel]) <
+        COLOR_TOLERANCE,
+    );
+    if (isMatch) {
+      columns.push(index % info.width);
+      rows.push(Math.floor(index / info.width));
+    }
+  }
+  if (rows.length < MIN_MARKER_PIXELS) {
+    return null;
+  }
+  return {
+    x: clip.x + (Math.min(...columns) + Math.max(...columns)) / 2,
+    y: clip.y + (Math.min(...rows) + Math.max(...rows)) / 2,
+  };
+}
+
+async function waitForMarker(page, color) {
+  let marker;
+  await expect(async () => {
+    marker = await findMarker(page, color);
+    expect(marker).not.toBeNull();
+  }).toPass();
+  return marker;
+}
+
+test("a route shows both of its ends", async ({ page, guide }) => {
+  const { id } = await guide.addListing(
+    getDestinationPoint(CITY_CENTER, 160, 4000),
+  );
+  await page.goto(`/listing/${id}`);
+  await page.getByRole("button", { name: "Directions" }).click();
+  await waitForMarker(page, PIN_COLOR);
+  expect(await findMarker(page, palette.devicePosition)).not.toBeNull();
+});

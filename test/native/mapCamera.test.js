@@ -1,0 +1,76 @@
+// When the full-screen map's camera moves on a phone, and where to.
+
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { CITY_CENTER } from "../../constants/city.js";
+import { getDestinationPoint } from "../../utils/geo.js";
+import { getPixelOffset } from "../../utils/mapCamera.js";
+import { createPinCollection } from "../../utils/mapFeatures.js";
+import { createListing } from "../support/guideEntries.js";
+import {
+  clearCameraStops,
+  getCameraStops,
+  MAP_SIZE,
+  renderMap,
+  setGapBottom,
+} from "../support/mockMapCamera.js";
+
+const CARD_TOP = 480;
+const NORTH_POINT = getDestinationPoint(CITY_CENTER, 0, 300);
+const cafe = createListing(NORTH_POINT);
+const southCafe = createListing(getDestinationPoint(CITY_CENTER, 180, 550));
+const zoo = createListing({
+  category: "play",
+  subcategory: "zoo",
+  ...getDestinationPoint(CITY_CENTER, 90, 3000),
+});
+
+async function openMap({ listings = [cafe, southCafe, zoo], ...options } = {}) {
+  await renderMap({ guide: { listings }, ...options });
+  clearCameraStops();
+}
+
+function pressControl(role, name) {
+  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+function pressPin(listing) {
+  setGapBottom(CARD_TOP);
+  return act(() =>
+    screen.UNSAFE_getByProps({ id: "pins" }).props.onPress({
+      features: createPinCollection([listing]).features,
+      coordinates: { latitude: listing.lat, longitude: listing.lng },
+    }),
+  );
+}
+
+function expectInView(point) {
+  const { x, y } = getPixelOffset(getCameraStops().at(-1), point);
+  expect(Math.abs(x)).toBeLessThan(MAP_SIZE.width / 2);
+  expect(Math.abs(y)).toBeLessThan(MAP_SIZE.height / 2);
+}
+
+describe("camera and a route", () => {
+  it("fits the origin and the destination", async () => {
+    await openMap();
+    await pressPin(zoo);
+    await pressControl("button", "Directions");
+    expectInView(CITY_CENTER);
+    expectInView(zoo);
+  });
+
+  it("centers with zero padding after a route", async () => {
+    await openMap();
+    await pressPin(cafe);
+    await pressControl("button", "Directions");
+    await pressControl("button", "Close preview");
+    await pressControl("button", "Recenter");
+    expect(getCameraStops().at(-1)).toMatchObject({
+      center: CITY_CENTER,
+      paddingTop: 0,
+      paddingRight: 0,
+      paddingBottom: 0,
+      paddingLeft: 0,
+    });
+  });
+});
