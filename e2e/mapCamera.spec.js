@@ -6,6 +6,7 @@ import { CITY_CENTER } from "../constants/city.js";
 import { palette, tones } from "../theme/palette.js";
 import { getDestinationPoint } from "../utils/geo.js";
 import { expect, test } from "./support/fixtures.js";
+import { getPointNorth } from "./support/listings.js";
 
 const PIN_COLOR = tones.dine.color;
 const COLOR_TOLERANCE = 6;
@@ -64,3 +65,61 @@ test("a route shows both of its ends", async ({ page, guide }) => {
   await waitForMarker(page, PIN_COLOR);
   expect(await findMarker(page, palette.devicePosition)).not.toBeNull();
 });
+
+test("a long press keeps the zoom", async ({ page, guide }) => {
+  await guide.addListing(getPointNorth(300));
+  await page.goto("/map");
+  await waitForMarker(page, palette.devicePosition);
+  await page.getByRole("button", { name: "Zoom in" }).click();
+  const origin = await waitForMarker(page, palette.devicePosition);
+  const pin = await waitForMarker(page, PIN_COLOR);
+
+  await page.mouse.move(origin.x - 100, origin.y);
+  await page.mouse.down();
+  await waitForMarker(page, palette.highlight);
+  await page.mouse.up();
+  const movedPin = await waitForMarker(page, PIN_COLOR);
+  expect(movedPin.x).toBeCloseTo(pin.x + 100, -1);
+  expect(movedPin.y).toBeCloseTo(pin.y, -1);
+});
+
+const CAMERA_ADJUSTMENTS = {
+  "a drag": async (page) => {
+    await page.mouse.move(100, 500);
+    await page.mouse.down();
+    await page.mouse.move(160, 560, { steps: 4 });
+    await page.mouse.up();
+  },
+  "a zoom button": (page) =>
+    page.getByRole("button", { name: "Zoom in" }).click(),
+};
+
+for (const [name, adjustCamera] of Object.entries(CAMERA_ADJUSTMENTS)) {
+  test(`a late first position leaves the camera after ${name}`, async ({
+    page,
+    guide,
+  }) => {
+    await guide.addListing(getPointNorth(200));
+    await page.addInitScript(() => {
+      navigator.geolocation.watchPosition = (onPosition) => {
+        window.emitPosition = onPosition;
+        return 1;
+      };
+    });
+    await page.goto("/map");
+    await waitForMarker(page, PIN_COLOR);
+    await adjustCamera(page);
+    const pin = await waitForMarker(page, PIN_COLOR);
+
+    await page.evaluate(
+      ({ lat, lng }) =>
+        window.emitPosition({
+          coords: { latitude: lat, longitude: lng, accuracy: 5 },
+          timestamp: Date.now(),
+        }),
+      getPointNorth(-300),
+    );
+    await waitForMarker(page, palette.devicePosition);
+    expect((await findMarker(page, PIN_COLOR)).y).toBeCloseTo(pin.y, -1);
+  });
+}

@@ -1,11 +1,25 @@
 // The full-screen map's camera. It moves for a new origin or route, never for a poll or the device's movement.
 
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
 
-import { DISTRICT_ZOOM, MAX_ROUTE_ZOOM } from "../constants/mapLayers.js";
+import {
+  CAMERA_DURATION_MS,
+  DISTRICT_ZOOM,
+  MAX_ROUTE_ZOOM,
+} from "../constants/mapLayers.js";
+import { setVirtualOrigin, useOriginStore } from "../stores/originStore.js";
 import { getFittedCamera } from "../utils/mapCamera.js";
 import { getOriginKey } from "../utils/origin.js";
+
+// A zoom button changes a fractional zoom by at least this much.
+const MIN_ZOOM_STEP = 0.5;
 
 /**
  * - `measureAreas()` returns `{ routeArea }` once `hasLayout` is true.
@@ -18,16 +32,55 @@ export function useMapCamera({
   measureAreas,
 }) {
   const isFocused = useIsFocused();
+  const originChoice = useOriginStore((state) => state.choice);
   const originKey = getOriginKey(origin);
   const selectedId = selectedPin?.id;
   const routeId = hasRoute ? selectedId : undefined;
 
   const [camera, setCamera] = useState({ center: origin, zoom: DISTRICT_ZOOM });
-  const previousInputsRef = useRef({ originKey });
+  const previousInputsRef = useRef({ originChoice, originKey });
+  const reportedCameraRef = useRef(camera);
+  const animationEndMsRef = useRef(0);
+  // Set by a gesture, which a late first position must not undo.
+  const isAdjustedRef = useRef(false);
+  const isLongPressRef = useRef(false);
 
-  function getOriginCamera() {
+  const handleCameraChange = useCallback(({ center, zoom, isGesture }) => {
+    reportedCameraRef.current = { center, zoom };
+    if (isGesture) {
+      animationEndMsRef.current = 0;
+      isAdjustedRef.current = true;
+    }
+  }, []);
+
+  const handleLongPress = useCallback((point) => {
+    isLongPressRef.current = true;
+    setVirtualOrigin(point);
+  }, []);
+
+  function moveCamera(nextCamera) {
+    reportedCameraRef.current = nextCamera;
+    animationEndMsRef.current = Date.now() + CAMERA_DURATION_MS;
+    isAdjustedRef.current = false;
+    setCamera(nextCamera);
+  }
+
+  /** Returns what the map shows, or will show when its animation ends. */
+  function getCurrentCamera() {
+    return Date.now() < animationEndMsRef.current
+      ? camera
+      : reportedCameraRef.current;
+  }
+
+  // A zoom button, a cluster tap and a double tap on Android report no gesture.
+  function isCameraAdjusted() {
+    const zoomChange = Math.abs(getCurrentCamera().zoom - camera.zoom);
+    return isAdjustedRef.current || zoomChange >= MIN_ZOOM_STEP;
+  }
+
+  function getOriginCamera(zoom = DISTRICT_ZOOM) {
     if (!hasRoute) {
-      return { center: origin, zoom: DISTRICT_ZOOM };
+      return { center: origin, zoom };
     }
     return getFittedCamera({
       from: origin,
@@ -37,13 +90,27 @@ export function useMapCamera({
     });
   }
 
+  function showChosenOrigin() {
+    const zoom = isLongPressRef.current
+      ? getCurrentCamera().zoom
+      : DISTRICT_ZOOM;
+    isLongPressRef.current = false;
+    moveCamera(getOriginCamera(zoom));
+  }
+
   const handleInputsChange = useEffectEvent((inputs) => {
     const previousInputs = previousInputsRef.current;
     previousInputsRef.current = inputs;
     const hasChanged = (name) => inputs[name] !== previousInputs[name];
 
-    if (hasChanged("originKey") || (hasRoute && hasChanged("routeId"))) {
-      setCamera(getOriginCamera());
+    if (hasChanged("originChoice")) {
+      showChosenOrigin();
+    } else if (hasChanged("originKey") && !isCameraAdjusted()) {
+      moveCamera(getOriginCamera());
+    } else if (hasRoute) {
+      if (hasChanged("routeId")) {
+        moveCamera(getOriginCamera());
+      }
     }
   });
 
@@ -52,14 +119,17 @@ export function useMapCamera({
   useEffect(() => {
     if (canMove) {
       handleInputsChange({
+        originChoice,
         originKey,
         routeId,
       });
     }
-  }, [canMove, originKey, routeId]);
+  }, [canMove, originChoice, originKey, routeId]);
 
   return {
     camera,
-    recenterCamera: () => setCamera(getOriginCamera()),
+    recenterCamera: () => moveCamera(getOriginCamera()),
+    handleCameraChange,
+    handleLongPress,
   };
 }

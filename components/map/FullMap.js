@@ -8,7 +8,6 @@ import { useMapCamera } from "../../hooks/useMapCamera.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { useScreenInsets } from "../../hooks/useScreenInsets.js";
 import { useConnectionStore } from "../../stores/connectionStore.js";
-import { setVirtualOrigin } from "../../stores/originStore.js";
 import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens.js";
 import IconButton from "../common/IconButton.js";
 import { BUTTON_COLUMN_HEIGHT, getMapAreas } from "./mapAreas.js";
@@ -37,13 +36,14 @@ export default function FullMap({
     headerBottom: 0,
     cardHeight: 0,
   });
-  const { camera, recenterCamera } = useMapCamera({
-    origin,
-    selectedPin,
-    hasRoute: Boolean(directions),
-    hasLayout: layout.pageHeight > 0,
-    measureAreas,
-  });
+  const { camera, recenterCamera, handleCameraChange, handleLongPress } =
+    useMapCamera({
+      origin,
+      selectedPin,
+      hasRoute: Boolean(directions),
+      hasLayout: layout.pageHeight > 0,
+      measureAreas,
+    });
 
   const hasRoomForZoom =
     !card ||
@@ -82,7 +82,8 @@ export default function FullMap({
         camera={camera}
         topInset={layout.headerBottom}
         bottomInset={layout.cardHeight}
-        onLongPress={setVirtualOrigin}
+        onCameraChange={handleCameraChange}
+        onLongPress={handleLongPress}
         {...surfaceProps}
       />
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>

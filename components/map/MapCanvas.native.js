@@ -92,6 +92,7 @@ function MapCanvas({
   onPinsPress,
   onPress,
   onLongPress,
+  onCameraChange,
   onError,
 }) {
   const mapViewRef = useRef(null);
@@ -137,6 +138,14 @@ function MapCanvas({
     }
   }
 
+  function handleCameraChange({ properties, gestures }) {
+    onCameraChange?.({
+      center: fromLngLat(properties.center),
+      zoom: properties.zoom,
+      isGesture: gestures.isGestureActive,
+    });
+  }
+
   function handleStyleLoad() {
     isStyleLoadedRef.current = true;
   }
@@ -168,6 +177,7 @@ function MapCanvas({
         bottom: ornamentBottom,
         left: spacing.sm + LOGO_WIDTH,
       }}
+      onCameraChanged={handleCameraChange}
       onDidFinishLoadingStyle={handleStyleLoad}
       onMapLoadingError={handleLoadingError}
       onPress={({ geometry }) => onPress?.(fromLngLat(geometry.coordinates))}

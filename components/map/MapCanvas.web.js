@@ -29,6 +29,7 @@ export default function MapCanvas({
   onPinsPress,
   onPress,
   onLongPress,
+  onCameraChange,
   onError,
 }) {
   const containerRef = useRef(null);
@@ -53,7 +54,15 @@ export default function MapCanvas({
     }
   });
   const handleLongPress = useEffectEvent((point) => onLongPress?.(point));
-  const handleCreate = useEffectEvent((newMap) =>
+  const handleMove = useEffectEvent(({ target, originalEvent }) =>
+    onCameraChange?.({
+      center: target.getCenter(),
+      zoom: target.getZoom(),
+      // mapbox-gl also passes a window resize, which is a plain Event.
+      isGesture: originalEvent instanceof UIEvent,
+    }),
+  );
+  const jumpToCamera = useEffectEvent((newMap) =>
     moveCamera(newMap, camera, 0),
   );
 
@@ -68,14 +77,17 @@ export default function MapCanvas({
         label,
         isInteractive,
       });
-      handleCreate(newMap);
+      jumpToCamera(newMap);
       const images = await waitForMapAssets(newMap);
       if (!isRemoved) {
+        // `camera` may have changed while the style loaded.
+        jumpToCamera(newMap);
         addGuideLayers(newMap, images);
         addPressListeners(newMap, {
           onPress: (event) => handlePress(event),
           onLongPress: (point) => handleLongPress(point),
         });
+        newMap.on("move", (event) => handleMove(event));
         setMap(newMap);
       }
     }

@@ -34,6 +34,7 @@ const STATUSES = {
 /**
  * - `pins` are clustered; `selectedPin` is drawn larger on top. Both are `{ id, category, lat, lng }`.
  * - `camera` is `{ center, zoom }`. Each new object moves the map.
+ * - `onCameraChange({ center, zoom, isGesture })` reports each frame of any move.
  * - `onPinsPress(ids)` reports one pin, or all that share a coordinate. `onPress` and `onLongPress` report `{ lat, lng }`.
  * - `topInset` and `bottomInset` are the heights of whatever covers those edges of the map.
  * - `ref` exposes `zoomBy(zoomDelta)`.

@@ -1,14 +1,19 @@
 // When the full-screen map's camera moves on a phone, and where to.
 
+import { MapView } from "@rnmapbox/maps";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { CITY_CENTER } from "../../constants/city.js";
+import { DISTRICT_ZOOM } from "../../constants/mapLayers.js";
+import { returnToDeviceOrigin } from "../../stores/originStore.js";
 import { getDestinationPoint } from "../../utils/geo.js";
 import { getPixelOffset } from "../../utils/mapCamera.js";
-import { createPinCollection } from "../../utils/mapFeatures.js";
+import { createPinCollection, toLngLat } from "../../utils/mapFeatures.js";
 import { createListing } from "../support/guideEntries.js";
+import { emitPosition } from "../support/mockLocation.js";
 import {
   clearCameraStops,
+  emitCameraChange,
   getCameraStops,
   MAP_SIZE,
   renderMap,
@@ -44,6 +49,14 @@ function pressPin(listing) {
   );
 }
 
+function longPressMap(point) {
+  return act(async () =>
+    screen
+      .UNSAFE_getByType(MapView)
+      .props.onLongPress({ geometry: { coordinates: toLngLat(point) } }),
+  );
+}
+
 function expectInView(point) {
   const { x, y } = getPixelOffset(getCameraStops().at(-1), point);
   expect(Math.abs(x)).toBeLessThan(MAP_SIZE.width / 2);
@@ -71,6 +84,54 @@ describe("camera and a route", () => {
       paddingRight: 0,
       paddingBottom: 0,
       paddingLeft: 0,
+    });
+  });
+});
+
+describe("camera and the origin", () => {
+  it("keeps the zoom on a long press", async () => {
+    await openMap();
+    emitCameraChange({ center: CITY_CENTER, zoom: 17 });
+    await longPressMap(NORTH_POINT);
+    expect(getCameraStops()).toMatchObject([{ center: NORTH_POINT, zoom: 17 }]);
+  });
+
+  it("centers on a late first position", async () => {
+    await openMap({ position: null });
+    await emitPosition(NORTH_POINT);
+    expect(getCameraStops()).toMatchObject([{ center: NORTH_POINT }]);
+  });
+
+  it.each([
+    ["a pan", { center: zoo, zoom: DISTRICT_ZOOM }],
+    [
+      "a zoom that reports no gesture",
+      { center: CITY_CENTER, zoom: 15, isGestureActive: false },
+    ],
+  ])("ignores a late first position after %s", async (_name, cameraChange) => {
+    await openMap({ position: null });
+    emitCameraChange(cameraChange);
+    await emitPosition(NORTH_POINT);
+    expect(getCameraStops()).toEqual([]);
+  });
+
+  it("ignores a late first position after a pan when the device origin is a stored choice", async () => {
+    await openMap();
+    await act(returnToDeviceOrigin);
+    await openMap({ position: null });
+    emitCameraChange({ center: zoo, zoom: DISTRICT_ZOOM });
+    await emitPosition(NORTH_POINT);
+    expect(getCameraStops()).toEqual([]);
+  });
+
+  it("centers on Return to my location after a pan", async () => {
+    await openMap();
+    await longPressMap(NORTH_POINT);
+    emitCameraChange({ center: zoo, zoom: 10 });
+    await pressControl("button", "Return to my location");
+    expect(getCameraStops().at(-1)).toMatchObject({
+      center: CITY_CENTER,
+      zoom: DISTRICT_ZOOM,
     });
   });
 });

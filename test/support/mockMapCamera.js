@@ -1,9 +1,10 @@
 // Lays out the full-screen map on a phone, and drives and reads its mocked native camera.
 
+import { MapView } from "@rnmapbox/maps";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { NativeModules, View } from "react-native";
 
-import { fromLngLat } from "../../utils/mapFeatures.js";
+import { fromLngLat, toLngLat } from "../../utils/mapFeatures.js";
 import { renderApp } from "./renderApp.js";
 
 export const MAP_SIZE = { width: 390, height: 700 };
@@ -35,6 +36,13 @@ export async function renderMap(options) {
   await act(async () =>
     fireEvent(screen.getByTestId("map-gap"), "layout", layoutEvent),
   );
+}
+
+export function emitCameraChange({ center, zoom, isGestureActive = true }) {
+  screen.UNSAFE_getByType(MapView).props.onCameraChanged({
+    properties: { center: toLngLat(center), zoom },
+    gestures: { isGestureActive },
+  });
 }
 
 /** Returns the stops sent to the native camera, each with its `center` as `{ lat, lng }`. */

@@ -5,8 +5,9 @@ import { NativeModules } from "react-native";
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// Both native Mapbox modules define this event, but the library's mock does not.
+// Both native Mapbox modules define these events, but the library's mock does not.
 NativeModules.RNMBXModule.EventTypes.MapLoadingError = "MapLoadingError";
+NativeModules.RNMBXModule.EventTypes.CameraChanged = "CameraChanged";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual(
