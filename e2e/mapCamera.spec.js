@@ -6,7 +6,7 @@ import { CITY_CENTER } from "../constants/city.js";
 import { palette, tones } from "../theme/palette.js";
 import { getDestinationPoint } from "../utils/geo.js";
 import { expect, test } from "./support/fixtures.js";
-import { getPointNorth } from "./support/listings.js";
+import { getPointNorth, locateCard } from "./support/listings.js";
 
 const PIN_COLOR = tones.dine.color;
 const COLOR_TOLERANCE = 6;
@@ -54,6 +54,13 @@ async function waitForMarker(page, color) {
     expect(marker).not.toBeNull();
   }).toPass();
   return marker;
+}
+
+async function tapPin(page) {
+  const pin = await waitForMarker(page, PIN_COLOR);
+  await page.touchscreen.tap(pin.x, pin.y);
+  await expect(locateCard(page, "Marea")).toBeVisible();
+  return pin;
 }
 
 test("a route shows both of its ends", async ({ page, guide }) => {
@@ -123,3 +130,22 @@ for (const [name, adjustCamera] of Object.entries(CAMERA_ADJUSTMENTS)) {
     expect((await findMarker(page, PIN_COLOR)).y).toBeCloseTo(pin.y, -1);
   });
 }
+
+test("a pin under the preview card pans into view", async ({ page, guide }) => {
+  await guide.addListing({ name: "Marea", ...getPointNorth(-1200) });
+  await page.goto("/map");
+  const tappedPin = await tapPin(page);
+  const pannedPin = await waitForMarker(page, PIN_COLOR);
+  expect(pannedPin.y).toBeLessThan(tappedPin.y);
+  expect(pannedPin.x).toBeCloseTo(tappedPin.x, -1);
+});
+
+test("a pin clear of the preview card does not move", async ({
+  page,
+  guide,
+}) => {
+  await guide.addListing({ name: "Marea", ...getPointNorth(400) });
+  await page.goto("/map");
+  const tappedPin = await tapPin(page);
+  expect((await waitForMarker(page, PIN_COLOR)).y).toBeCloseTo(tappedPin.y, -1);
+});

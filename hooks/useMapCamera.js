@@ -1,4 +1,4 @@
-// The full-screen map's camera. It moves for a new origin or route, never for a poll or the device's movement.
+// The full-screen map's camera. It moves for a new origin, route or selection, never for a poll or the device's movement.
 
 import { useIsFocused } from "@react-navigation/native";
 import {
@@ -15,14 +15,18 @@ import {
   MAX_ROUTE_ZOOM,
 } from "../constants/mapLayers.js";
 import { setVirtualOrigin, useOriginStore } from "../stores/originStore.js";
-import { getFittedCamera } from "../utils/mapCamera.js";
+import {
+  getFittedCamera,
+  getPannedCamera,
+  isPointInAreas,
+} from "../utils/mapCamera.js";
 import { getOriginKey } from "../utils/origin.js";
 
 // A zoom button changes a fractional zoom by at least this much.
 const MIN_ZOOM_STEP = 0.5;
 
 /**
- * - `measureAreas()` returns `{ routeArea }` once `hasLayout` is true.
+ * - `measureAreas()` returns `{ routeArea, pinArea, clearAreas }` once `hasLayout` is true.
  */
 export function useMapCamera({
   origin,
@@ -41,7 +45,7 @@ export function useMapCamera({
   const previousInputsRef = useRef({ originChoice, originKey });
   const reportedCameraRef = useRef(camera);
   const animationEndMsRef = useRef(0);
-  // Set by a gesture, which a late first position must not undo.
+  // Set by a gesture or a selection, which a late first position must not undo.
   const isAdjustedRef = useRef(false);
   const isLongPressRef = useRef(false);
 
@@ -90,6 +94,15 @@ export function useMapCamera({
     });
   }
 
+  function revealSelectedPin() {
+    const { pinArea, clearAreas } = measureAreas();
+    const currentCamera = getCurrentCamera();
+    if (!isPointInAreas(currentCamera, selectedPin, clearAreas)) {
+      moveCamera(getPannedCamera(currentCamera, selectedPin, pinArea));
+    }
+    isAdjustedRef.current = true;
+  }
+
   function showChosenOrigin() {
     const zoom = isLongPressRef.current
       ? getCurrentCamera().zoom
@@ -111,6 +124,8 @@ export function useMapCamera({
       if (hasChanged("routeId")) {
         moveCamera(getOriginCamera());
       }
+    } else if (selectedPin && hasChanged("selectedId")) {
+      revealSelectedPin();
     }
   });
 
@@ -122,9 +137,10 @@ export function useMapCamera({
         originChoice,
         originKey,
         routeId,
+        selectedId,
       });
     }
-  }, [canMove, originChoice, originKey, routeId]);
+  }, [canMove, originChoice, originKey, routeId, selectedId]);
 
   return {
     camera,

@@ -38,6 +38,26 @@ export function getPixelOffset({ center, zoom }, point) {
   return { x: pixel.x - centerPixel.x, y: pixel.y - centerPixel.y };
 }
 
+export function isPointInAreas(camera, point, areas) {
+  const { x, y } = getPixelOffset(camera, point);
+  return areas.some(
+    ({ left, right, top, bottom }) =>
+      x >= left && x <= right && y >= top && y <= bottom,
+  );
+}
+
+/** Returns `camera` after the shortest pan that brings `point` into `area`. */
+export function getPannedCamera(camera, point, area) {
+  const { zoom } = camera;
+  const offset = getPixelOffset(camera, point);
+  const pixel = projectPoint(point, zoom);
+  const centerPixel = {
+    x: pixel.x - clamp(offset.x, area.left, area.right),
+    y: pixel.y - clamp(offset.y, area.top, area.bottom),
+  };
+  return { center: unprojectPixel(centerPixel, zoom), zoom };
+}
+
 /** Returns the closest camera, up to `maxZoom`, that shows the points `from` and `to` in `area`. */
 export function getFittedCamera({ from, to, area, maxZoom }) {
   const { left, right, top, bottom } = area;

@@ -135,3 +135,22 @@ describe("camera and the origin", () => {
     });
   });
 });
+
+describe("camera and the selected pin", () => {
+  it("pans a covered pin above the card at the same zoom", async () => {
+    await openMap();
+    emitCameraChange({ center: CITY_CENTER, zoom: 15 });
+    await pressPin(southCafe);
+    const [stop] = getCameraStops();
+    expect(stop.zoom).toBe(15);
+    expect(
+      MAP_SIZE.height / 2 + getPixelOffset(stop, southCafe).y,
+    ).toBeLessThan(CARD_TOP);
+  });
+
+  it("does not move for an uncovered pin", async () => {
+    await openMap();
+    await pressPin(cafe);
+    expect(getCameraStops()).toEqual([]);
+  });
+});
