@@ -149,3 +149,29 @@ test("a pin clear of the preview card does not move", async ({
   const tappedPin = await tapPin(page);
   expect((await waitForMarker(page, PIN_COLOR)).y).toBeCloseTo(tappedPin.y, -1);
 });
+
+test("a filtered list's map shows its distant match and the origin", async ({
+  page,
+  guide,
+}) => {
+  await guide.addListing({ name: "No Deal", ...getPointNorth(300) });
+  const { id } = await guide.addListing(getPointNorth(4000));
+  await guide.addDeal({ listingId: id });
+  await page.goto("/category/dine");
+  await page.getByRole("checkbox", { name: "Has deal" }).click();
+  await page.getByRole("button", { name: "Map", exact: true }).click();
+  await waitForMarker(page, PIN_COLOR);
+  expect(await findMarker(page, palette.devicePosition)).not.toBeNull();
+});
+
+test("a category chip reveals a match that its summary would cover", async ({
+  page,
+  guide,
+}) => {
+  await guide.addListing(getPointNorth(1000));
+  await page.goto("/map");
+  const pin = await waitForMarker(page, PIN_COLOR);
+  await page.getByRole("radio", { name: "Dine" }).click();
+  await expect(page.getByRole("button", { name: "List" })).toBeVisible();
+  expect((await waitForMarker(page, PIN_COLOR)).y).toBeGreaterThan(pin.y);
+});

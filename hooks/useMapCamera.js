@@ -1,4 +1,4 @@
-// The full-screen map's camera. It moves for a new origin, route or selection, never for a poll or the device's movement.
+// The full-screen map's camera. It moves for a new origin, route, filter or selection, never for a poll or the device's movement.
 
 import { useIsFocused } from "@react-navigation/native";
 import {
@@ -15,6 +15,8 @@ import {
   MAX_ROUTE_ZOOM,
 } from "../constants/mapLayers.js";
 import { setVirtualOrigin, useOriginStore } from "../stores/originStore.js";
+import { hasCoordinates } from "../utils/geo.js";
+import { sortByDistance } from "../utils/listingQuery.js";
 import {
   getFittedCamera,
   getPannedCamera,
@@ -27,9 +29,12 @@ const MIN_ZOOM_STEP = 0.5;
 
 /**
  * - `measureAreas()` returns `{ routeArea, pinArea, clearAreas }` once `hasLayout` is true.
+ * - `filterKey` identifies the category and filters of `pins`, and is undefined without a category.
  */
 export function useMapCamera({
   origin,
+  pins,
+  filterKey,
   selectedPin,
   hasRoute,
   hasLayout,
@@ -94,6 +99,25 @@ export function useMapCamera({
     });
   }
 
+  /** Fits the origin and its nearest pin, unless `baseCamera` already shows a pin. */
+  function revealNearestPin(baseCamera) {
+    const { pinArea, clearAreas } = measureAreas();
+    const points = pins.filter(hasCoordinates);
+    const isAnyInView = points.some((point) =>
+      isPointInAreas(baseCamera, point, clearAreas),
+    );
+    if (points.length > 0 && !isAnyInView) {
+      moveCamera(
+        getFittedCamera({
+          from: origin,
+          to: sortByDistance(points, origin)[0],
+          area: pinArea,
+          maxZoom: DISTRICT_ZOOM,
+        }),
+      );
+    }
+  }
+
   function revealSelectedPin() {
     const { pinArea, clearAreas } = measureAreas();
     const currentCamera = getCurrentCamera();
@@ -111,6 +135,14 @@ export function useMapCamera({
     moveCamera(getOriginCamera(zoom));
   }
 
+  function showDetectedOrigin() {
+    const originCamera = getOriginCamera();
+    moveCamera(originCamera);
+    if (filterKey && !hasRoute) {
+      revealNearestPin(originCamera);
+    }
+  }
+
   const handleInputsChange = useEffectEvent((inputs) => {
     const previousInputs = previousInputsRef.current;
     previousInputsRef.current = inputs;
@@ -119,13 +151,15 @@ export function useMapCamera({
     if (hasChanged("originChoice")) {
       showChosenOrigin();
     } else if (hasChanged("originKey") && !isCameraAdjusted()) {
-      moveCamera(getOriginCamera());
+      showDetectedOrigin();
     } else if (hasRoute) {
       if (hasChanged("routeId")) {
         moveCamera(getOriginCamera());
       }
     } else if (selectedPin && hasChanged("selectedId")) {
       revealSelectedPin();
+    } else if (hasChanged("filterKey")) {
+      revealNearestPin(getCurrentCamera());
     }
   });
 
@@ -138,9 +172,10 @@ export function useMapCamera({
         originKey,
         routeId,
         selectedId,
+        filterKey,
       });
     }
-  }, [canMove, originChoice, originKey, routeId, selectedId]);
+  }, [canMove, originChoice, originKey, routeId, selectedId, filterKey]);
 
   return {
     camera,

@@ -20,6 +20,8 @@ export default function FullMap({
   header,
   card,
   extraButton,
+  pins,
+  filterKey,
   selectedPin,
   directions,
   ...surfaceProps
@@ -39,6 +41,8 @@ export default function FullMap({
   const { camera, recenterCamera, handleCameraChange, handleLongPress } =
     useMapCamera({
       origin,
+      pins,
+      filterKey,
       selectedPin,
       hasRoute: Boolean(directions),
       hasLayout: layout.pageHeight > 0,
@@ -77,6 +81,7 @@ export default function FullMap({
       <MapSurface
         ref={mapRef}
         origin={origin}
+        pins={pins}
         selectedPin={selectedPin}
         routePoints={directions?.points}
         camera={camera}

@@ -18,8 +18,10 @@ import { CATEGORY_KEYS } from "../../constants/categories.js";
 import { CITY_NAME } from "../../constants/city.js";
 import { useDirections } from "../../hooks/useDirections.js";
 import { useListingQuery } from "../../hooks/useListingQuery.js";
+import { useGuideStore } from "../../stores/guideStore.js";
 import { floatingStyle, spacing } from "../../theme/tokens.js";
 import { hasCoordinates } from "../../utils/geo.js";
+import { describeFilters } from "../../utils/listingQuery.js";
 
 const NO_SELECTION = { ids: [], isRouting: false };
 
@@ -27,6 +29,13 @@ export default function CityMapScreen({ navigation, route }) {
   const isTab = route.name === "Map";
   const category = CATEGORY_KEYS.find((key) => key === route.params?.category);
   const query = useListingQuery(category);
+  const isGuideLoaded = useGuideStore((state) =>
+    Boolean(state.listings.syncedAt),
+  );
+  const filterKey =
+    category && isGuideLoaded
+      ? `${category}:${describeFilters(query.filters)}`
+      : undefined;
   // One id shows the preview card; several show the sheet for stacked pins.
   const [selection, setSelection] = useState(NO_SELECTION);
 
@@ -92,6 +101,7 @@ export default function CityMapScreen({ navigation, route }) {
       <FullMap
         label={`Map of ${CITY_NAME}`}
         pins={query.matches}
+        filterKey={filterKey}
         selectedPin={previewListing}
         directions={directions}
         header={header}

@@ -5,6 +5,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { CITY_CENTER } from "../../constants/city.js";
 import { DISTRICT_ZOOM } from "../../constants/mapLayers.js";
+import { updateFilters } from "../../stores/filtersStore.js";
+import { syncGuide } from "../../stores/guideStore.js";
 import { returnToDeviceOrigin } from "../../stores/originStore.js";
 import { getDestinationPoint } from "../../utils/geo.js";
 import { getPixelOffset } from "../../utils/mapCamera.js";
@@ -29,6 +31,7 @@ const zoo = createListing({
   subcategory: "zoo",
   ...getDestinationPoint(CITY_CENTER, 90, 3000),
 });
+const park = createListing({ category: "play", subcategory: "park" });
 
 async function openMap({ listings = [cafe, southCafe, zoo], ...options } = {}) {
   await renderMap({ guide: { listings }, ...options });
@@ -152,5 +155,59 @@ describe("camera and the selected pin", () => {
     await openMap();
     await pressPin(cafe);
     expect(getCameraStops()).toEqual([]);
+  });
+});
+
+describe("camera and filters", () => {
+  it("fits the origin and the nearest match when a category's map opens", async () => {
+    await renderMap({ path: "map?category=play", guide: { listings: [zoo] } });
+    expectInView(CITY_CENTER);
+    expectInView(zoo);
+  });
+
+  it("shows the nearest match of a new category", async () => {
+    await openMap();
+    await pressControl("radio", "Play");
+    expectInView(zoo);
+  });
+
+  it("shows the nearest match of a new filter", async () => {
+    await openMap({ path: "map?category=play", listings: [park, zoo] });
+    await act(() => updateFilters("play", { subcategories: ["zoo"] }));
+    expectInView(zoo);
+  });
+
+  it("keeps the nearest match in view after a late first position", async () => {
+    await openMap({ path: "map?category=play", position: null });
+    await emitPosition(NORTH_POINT);
+    expectInView(zoo);
+  });
+
+  it("does not move when the visitor has panned to a match", async () => {
+    await openMap();
+    emitCameraChange({ center: zoo, zoom: 16 });
+    await pressControl("radio", "Play");
+    expect(getCameraStops()).toEqual([]);
+  });
+
+  it("does not move when a poll adds the first match", async () => {
+    const listings = [cafe];
+    await openMap({ path: "map?category=play", listings });
+    listings.push(zoo);
+    await act(() => syncGuide({ isFullSync: false }));
+    expect(screen.getByText("1 place")).toBeOnTheScreen();
+    expect(getCameraStops()).toEqual([]);
+  });
+
+  it("does not move with the device", async () => {
+    await openMap({ path: "map?category=play" });
+    await emitPosition(NORTH_POINT);
+    expect(getCameraStops()).toEqual([]);
+  });
+
+  it("centers a chosen origin that has no match nearby", async () => {
+    await openMap({ path: "map?category=play" });
+    await longPressMap(NORTH_POINT);
+    expect(getCameraStops()).toMatchObject([{ center: NORTH_POINT }]);
   });
 });
