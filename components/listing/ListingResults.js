@@ -4,11 +4,13 @@ import { useCallback, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useListingQuery } from "../../hooks/useListingQuery.js";
+import { useOrigin } from "../../hooks/useOrigin.js";
 import { useOriginStore } from "../../stores/originStore.js";
 import { clearFilters } from "../../stores/filtersStore.js";
 import { palette } from "../../theme/palette.js";
 import { spacing } from "../../theme/tokens.js";
 import ListingCard from "../cards/ListingCard.js";
+import { useScrollAnchor } from "../common/CardList.js";
 import GuideList from "../common/GuideList.js";
 import StatusView from "../common/StatusView.js";
 import SyncBanner from "../common/SyncBanner.js";
@@ -45,6 +47,12 @@ export default function ListingResults({ category, onOpenListing }) {
   const query = useListingQuery(category);
   const originChoice = useOriginStore((state) => state.choice);
   const listRef = useRef(null);
+  const { lat, lng } = useOrigin();
+  const anchorProps = useScrollAnchor({
+    listRef,
+    data: query.matches,
+    orderKey: JSON.stringify([category, query.filters, lat, lng]),
+  });
   const renderCard = useCallback(
     ({ item }) => <ListingCard listing={item} onPress={onOpenListing} />,
     [onOpenListing],
@@ -74,6 +82,7 @@ export default function ListingResults({ category, onOpenListing }) {
         }
         ListFooterComponent={<UnlistedNote query={query} style={styles.note} />}
         ListEmptyComponent={<EmptyResults query={query} />}
+        {...anchorProps}
       />
     </>
   );

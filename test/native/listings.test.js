@@ -2,7 +2,7 @@
 
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as Location from "expo-location";
-import { Linking, RefreshControl, Share } from "react-native";
+import { Linking, RefreshControl, ScrollView, Share } from "react-native";
 
 import { CITY_CENTER } from "../../constants/city.js";
 import { getDestinationPoint } from "../../utils/geo.js";
@@ -73,6 +73,80 @@ describe("category list", () => {
     });
     await emitPosition(getDestinationPoint(CITY_CENTER, 180, 220));
     expect(screen.getByText("$ · 0.2 mi")).toBeOnTheScreen();
+  });
+});
+
+describe("category list's scroll position", () => {
+  // The height that the FlashList mock measures for every row.
+  const ROW_HEIGHT = 120;
+  const SCROLL_OFFSET = 10.5 * ROW_HEIGHT;
+  const listings = Array.from({ length: 40 }, (_, index) =>
+    createListing(
+      getDestinationPoint(CITY_CENTER, index < 20 ? 0 : 180, 200 + 10 * index),
+    ),
+  );
+  let changingGuide;
+
+  async function openListAt(offset) {
+    changingGuide = { listings };
+    await renderApp({ path: "category/dine", guide: changingGuide });
+    await act(async () =>
+      fireEvent.scroll(screen.getAllByTestId("listing-card")[0], {
+        nativeEvent: { contentOffset: { x: 0, y: offset } },
+      }),
+    );
+    ScrollView.prototype.scrollTo.mockClear();
+  }
+
+  function refreshListings(nextListings) {
+    changingGuide.listings = nextListings;
+    return act(() =>
+      screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh(),
+    );
+  }
+
+  function getRequestedOffsets() {
+    return ScrollView.prototype.scrollTo.mock.calls.map(([{ y }]) => y);
+  }
+
+  it("follows the visible cards when a listing is added above them", async () => {
+    await openListAt(SCROLL_OFFSET);
+    await refreshListings([northCafe, ...listings]);
+    expect(getRequestedOffsets()).toEqual([SCROLL_OFFSET + ROW_HEIGHT]);
+  });
+
+  it("follows the visible cards when a listing is removed above them", async () => {
+    await openListAt(SCROLL_OFFSET);
+    await refreshListings(listings.slice(1));
+    expect(getRequestedOffsets()).toEqual([SCROLL_OFFSET - ROW_HEIGHT]);
+  });
+
+  it("follows the other cards when the first visible one moves to the end", async () => {
+    await openListAt(SCROLL_OFFSET);
+    await refreshListings(
+      listings.with(10, { ...listings[10], lat: null, lng: null }),
+    );
+    expect(getRequestedOffsets()).toEqual([SCROLL_OFFSET - ROW_HEIGHT]);
+  });
+
+  it("stays at the top when a new first listing arrives", async () => {
+    await openListAt(0);
+    await refreshListings([northCafe, ...listings]);
+    expect(getRequestedOffsets()).toEqual([]);
+  });
+
+  it("keeps its offset when movement sorts the visible cards far down", async () => {
+    await openListAt(SCROLL_OFFSET);
+    await emitPosition(getDestinationPoint(CITY_CENTER, 180, 1000));
+    expect(getRequestedOffsets()).toEqual([]);
+  });
+
+  it("returns to the top when a filter changes", async () => {
+    await openListAt(SCROLL_OFFSET);
+    await act(async () =>
+      fireEvent.press(screen.getByRole("checkbox", { name: "Has deal" })),
+    );
+    expect(getRequestedOffsets()).toEqual([0]);
   });
 });
 
