@@ -5,12 +5,12 @@ import { StyleSheet, View } from "react-native";
 
 import { useListingQuery } from "../../hooks/useListingQuery.js";
 import { useOrigin } from "../../hooks/useOrigin.js";
+import { useScrollAnchor } from "../../hooks/useScrollAnchor.js";
 import { useOriginStore } from "../../stores/originStore.js";
 import { clearFilters } from "../../stores/filtersStore.js";
 import { palette } from "../../theme/palette.js";
 import { spacing } from "../../theme/tokens.js";
 import ListingCard from "../cards/ListingCard.js";
-import { useScrollAnchor } from "../common/CardList.js";
 import GuideList from "../common/GuideList.js";
 import StatusView from "../common/StatusView.js";
 import SyncBanner from "../common/SyncBanner.js";
