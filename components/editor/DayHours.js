@@ -1,4 +1,4 @@
-// The opening spans of one weekday. A day without spans is closed. Leaving an input shows how its text was parsed.
+// The opening spans of one weekday. A day without spans is closed. Leaving a closing time shows how the text was parsed.
 
 import { StyleSheet, View } from "react-native";
 
@@ -58,7 +58,7 @@ export default function DayHours({
           span={span}
           parsedSpan={parsedSpans[spanIndex]}
           showsErrors={showsErrors}
-          onBlur={() => onChange(resolveSpans(spans))}
+          onCloseBlur={() => onChange(resolveSpans(spans))}
           onChange={(newSpan) => replaceSpan(spanIndex, newSpan)}
           onRemove={() => removeSpan(spanIndex)}
         />

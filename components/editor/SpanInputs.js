@@ -1,10 +1,15 @@
 // The typed opening and closing time of one span.
 
+import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { palette } from "../../theme/palette.js";
 import { fonts, MIN_TOUCH_SIZE, radii, spacing } from "../../theme/tokens.js";
-import { describeSpan } from "../../utils/editor/typedHours.js";
+import {
+  describeOpening,
+  describeSpan,
+} from "../../utils/editor/typedHours.js";
+import { joinDetails } from "../../utils/text.js";
 import IconButton from "../common/IconButton.js";
 import Hint from "./Hint.js";
 
@@ -15,12 +20,21 @@ export default function SpanInputs({
   parsedSpan,
   showsErrors,
   onChange,
-  onBlur,
+  onCloseBlur,
   onRemove,
 }) {
-  const caption = describeSpan(parsedSpan);
+  const [isTypingClose, setIsTypingClose] = useState(false);
+  const caption = joinDetails(
+    !isTypingClose && describeOpening(span, parsedSpan),
+    describeSpan(parsedSpan),
+  );
 
-  function renderInput(key, placeholder) {
+  function handleCloseBlur() {
+    setIsTypingClose(false);
+    onCloseBlur();
+  }
+
+  function renderInput(key, placeholder, focusHandlers) {
     const isInvalid = showsErrors && parsedSpan[key] === null;
     return (
       <TextInput
@@ -35,7 +49,7 @@ export default function SpanInputs({
         maxFontSizeMultiplier={1.4}
         style={[styles.input, isInvalid && styles.invalid]}
         onChangeText={(text) => onChange({ ...span, [key]: text })}
-        onBlur={onBlur}
+        {...focusHandlers}
       />
     );
   }
@@ -45,7 +59,10 @@ export default function SpanInputs({
       <View style={styles.row}>
         {renderInput("open", "Opens")}
         <Hint style={styles.separator}>to</Hint>
-        {renderInput("close", "Closes")}
+        {renderInput("close", "Closes", {
+          onFocus: () => setIsTypingClose(true),
+          onBlur: handleCloseBlur,
+        })}
         <IconButton
           label={`Remove ${label} hours`}
           icon="close"
@@ -53,7 +70,7 @@ export default function SpanInputs({
           onPress={onRemove}
         />
       </View>
-      {caption && <Hint>{caption}</Hint>}
+      {Boolean(caption) && <Hint>{caption}</Hint>}
     </View>
   );
 }

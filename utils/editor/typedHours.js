@@ -87,6 +87,15 @@ export function sortSpans(parsedSpans) {
   );
 }
 
+/** Returns how the ambiguous opening of a complete `span` was parsed, otherwise null. */
+export function describeOpening(span, parsedSpan) {
+  return parsedSpan.open &&
+    parsedSpan.close &&
+    AMBIGUOUS_TIME_PATTERN.test(span.open.trim())
+    ? `Opens at ${formatTypedTime(parsedSpan.open)}`
+    : null;
+}
+
 /** Returns a caption for a parsed span that is not a plain same-day range, otherwise null. */
 export function describeSpan({ open, close }) {
   if (open === "00:00" && close === "24:00") {
