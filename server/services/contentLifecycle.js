@@ -138,7 +138,7 @@ function isSamePin(first, second) {
   );
 }
 
-/** An event pinned on its venue moves with it. An event pinned elsewhere stays. */
+/** An event pinned on its venue moves with it. That is an edit, so a form with the old pin gets a conflict. */
 async function moveVenueEvents(writer, listingChanges) {
   const movedListings = listingChanges.filter(
     ({ fields, previous }) =>
@@ -152,7 +152,7 @@ async function moveVenueEvents(writer, listingChanges) {
       writer,
       "events",
       events.filter((event) => isSamePin(event, previous)),
-      { lat: fields.lat, lng: fields.lng },
+      { lat: fields.lat, lng: fields.lng, updatedAt: writer.stamp },
     );
   }
 }

@@ -110,10 +110,14 @@ for (const storageType of STORAGE_TYPES) {
     describe("moving the listing", () => {
       const newPin = { lat: 34.41, lng: -119.69 };
 
-      it("moves an event pinned on it, without moving updatedAt", async () => {
-        await api.editor.updateEntry("listings", listing, newPin);
+      it("moves an event pinned on it, with a new updatedAt", async () => {
+        const { updatedAt } = await api.editor.updateEntry(
+          "listings",
+          listing,
+          newPin,
+        );
         const { items } = await eventSync.pollChanges();
-        expect(items).to.deep.equal([{ ...event, ...newPin }]);
+        expect(items).to.deep.equal([{ ...event, ...newPin, updatedAt }]);
       });
 
       it("moves an event whose pin differs only by rounding", async () => {
