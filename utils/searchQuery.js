@@ -4,11 +4,13 @@ import { CITY_NAME, CITY_REGION, CITY_STATE_CODE } from "../constants/city.js";
 import { foldText } from "./text.js";
 
 const PROXIMITY_PATTERN =
-  /\b((near|around|close to) (me|here)|near ?by|nearest|closest)\b/g;
+  /\b((near|around|close to) (me?|here)|near ?by|nearest|closest)\b/g;
 const PRAISE_PATTERN = /^(the )?(best|good|great|top) /;
+// Later words need only their first letter, so that a half-typed or misspelled name matches.
+const CITY_NAME_SOURCE = CITY_NAME.replace(/ (\w)\w*/g, "( $1\\w*|$)");
 // Excludes the street that has the city's name.
 const CITY_PATTERN = new RegExp(
-  `\\b((in|near|around) )?${CITY_NAME}\\b(?! st(reet)?\\b)(,? (${CITY_STATE_CODE}|${CITY_REGION.state})$)?`,
+  `\\b((in|near|around) )?${CITY_NAME_SOURCE}\\b(?! st(reet)?\\b)(,? (${CITY_STATE_CODE}|${CITY_REGION.state})$)?`,
   "i",
 );
 

@@ -45,6 +45,11 @@ describe("searchEntries", () => {
     "Santa Barbara sushi",
     "the best sushi in Santa Barbara, CA",
     "cheap sushi in santa barbara",
+    "sushi santa",
+    "sushi santa b",
+    "sushi santa barbra",
+    "Santa Barbara's best sushi",
+    "sushi near m",
     "nearest sushi",
   ]) {
     it(`finds only sushi for "${query}"`, () => {
