@@ -4,7 +4,7 @@
 export const PHONE_NUMBER_PATTERN = new RegExp(
   [
     /(\+?1\W*)?\d{3}\W*\d{3}\W*\d{4}(?!\d)/,
-    /(\+?1\W*)?\d{3}\W*([\dA-Za-z]-?){7,}/,
+    /(\+?1\W*)?\d{3}\W*([\dA-Za-z]([-.]| (?=[\dA-Z]{2}))?){6}[\dA-Za-z]+/,
     /\+?\d([^\w,;:/]*\d){2,}/,
   ]
     .map(({ source }) => source)

@@ -22,6 +22,8 @@ describe("contact links", () => {
     ["Tel: 805–555–0142", "tel:8055550142"],
     ["555-0142 ext 3", "tel:5550142,3"],
     ["1-805-GO-KAYAK", "tel:1805GOKAYAK"],
+    ["805.555.taco", "tel:805555taco"],
+    ["1 805 GO KAYAK", "tel:1805GOKAYAK"],
     ["+47 22 55 01 42 or email", "tel:+4722550142"],
     ["24h: 805-555-0142", "tel:8055550142"],
   ]) {
@@ -76,6 +78,7 @@ describe("formatPostalAddress", () => {
 
   for (const address of [
     "806 State St, santa barbara",
+    "5 Hollister Ave, Goleta",
     "5 Hollister Ave, Goleta, CA",
     "806 State St, 93101",
   ]) {
