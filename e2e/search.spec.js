@@ -1,6 +1,7 @@
 // The search screen in a browser, against the real server.
 
 import { expectAccessible } from "./support/accessibility.js";
+import { openTab } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 
 async function openSearch(page, text) {
@@ -58,6 +59,26 @@ test("opens a result that was published after the last poll", async ({
   await expect(
     page.getByRole("heading", { name: "Zanzibar Grill" }),
   ).toBeVisible();
+});
+
+test("a saved result that was published after the last poll shows in Bookmarks", async ({
+  page,
+  guide,
+}) => {
+  await openSearch(page, "zan");
+  await expect(page.getByText("No matches")).toBeVisible();
+  await guide.addListing({ name: "Zanzibar Grill" });
+  await page.getByRole("searchbox").fill("zanzibar");
+
+  await page
+    .getByRole("main")
+    .getByLabel(/^Save Zanzibar/)
+    .click();
+  await page.getByRole("button", { name: "Back" }).click();
+  await openTab(page, "Bookmarks");
+  await expect(page.getByRole("main").getByTestId("listing-name")).toHaveText(
+    "Zanzibar Grill",
+  );
 });
 
 test("shows further places on request when events match too", async ({

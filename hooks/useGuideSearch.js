@@ -3,6 +3,7 @@
 import { useEffect, useMemo } from "react";
 
 import { fetchSearchResults } from "../services/searchApi.js";
+import { syncGuide, useGuideStore } from "../stores/guideStore.js";
 import { queryClient } from "../stores/queryClient.js";
 import { rankSearchResults } from "../utils/searchRanking.js";
 import { useEvents, useListings } from "./useGuide.js";
@@ -11,8 +12,20 @@ import { useTypeahead } from "./useTypeahead.js";
 
 const QUERY_NAME = "search";
 
+/** Whether a result was edited after the last sync of its list. */
+function isAheadOfGuide(results) {
+  const guide = useGuideStore.getState();
+  return Object.entries(results).some(([kind, entries]) =>
+    entries.some(({ updatedAt }) => updatedAt > guide[kind].syncedAt),
+  );
+}
+
 async function fetchQueryAndResults(query, signal) {
-  return { query, results: await fetchSearchResults(query, signal) };
+  const results = await fetchSearchResults(query, signal);
+  if (isAheadOfGuide(results)) {
+    syncGuide({ isFullSync: false });
+  }
+  return { query, results };
 }
 
 export function useGuideSearch(text) {
