@@ -72,6 +72,11 @@ export default [
     },
   },
   {
+    // Nothing imports these files, so they cannot be in a cycle. The rule is slow.
+    files: ["**/*.{test,spec,bench}.js"],
+    rules: { "import/no-cycle": "off" },
+  },
+  {
     files: ["utils/**", "constants/**", "theme/palette.js"],
     rules: {
       "no-restricted-imports": [

@@ -43,6 +43,8 @@ export function getChromiumOptions({ appPort, apiPort }) {
       `--host-resolver-rules=${resolverRules.join(",")}`,
       "--no-proxy-server",
       "--disable-quic",
+      // Without a GPU, software compositing is faster than an emulated one. WebGL still works.
+      "--disable-gpu-compositing",
       "--use-fake-device-for-media-stream",
     ],
   };
